@@ -1,0 +1,5 @@
+/** Keeps the screen on. Not reference counted. */
+export interface WakeLock {
+  acquireLock(): void;
+  releaseLock(): void;
+}
