@@ -35,3 +35,16 @@ export function calculateRelativeTurn(
 export function convertYawToHeading(yawDeg: number): number {
   return normalizeDegrees(yawDeg + 180);
 }
+
+/** Returns the point at `distance` blocks from origin along yawDeg, unrounded. */
+export function projectPoint(
+  origin: HorizontalPoint,
+  yawDeg: number,
+  distance: number,
+): HorizontalPoint {
+  const radians = (yawDeg * Math.PI) / 180;
+  return {
+    x: origin.x - Math.sin(radians) * distance,
+    z: origin.z + Math.cos(radians) * distance,
+  };
+}

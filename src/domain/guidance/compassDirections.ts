@@ -1,8 +1,10 @@
 import {convertYawToHeading} from './angles';
 
+export const NORTH_YAW_DEG = 180;
+
 /** Clockwise from north. */
 export const COMPASS_DIRECTIONS = [
-  {abbreviation: 'N', name: 'north', yawDeg: 180},
+  {abbreviation: 'N', name: 'north', yawDeg: NORTH_YAW_DEG},
   {abbreviation: 'NE', name: 'north-east', yawDeg: 225},
   {abbreviation: 'E', name: 'east', yawDeg: 270},
   {abbreviation: 'SE', name: 'south-east', yawDeg: 315},

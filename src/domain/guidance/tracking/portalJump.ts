@@ -1,0 +1,77 @@
+import type {HorizontalPoint, WorldPoint} from '@/models/coordinates';
+import type {Dimension} from '@/models/dimension';
+import type {PortalPair} from '@/models/portalLink';
+
+import {calculateDistance} from '../distance';
+import {convertThroughPortal, NETHER_SCALE} from '../netherScale';
+import {OPPOSITE_SIDES} from '../portalSearch';
+
+/** A shorter jump is indistinguishable from one misread digit. */
+const MIN_JUMP_DISTANCE = 10;
+/** The most blocks between the two ends of a jump and the two portals, combined. */
+const MAX_LINKED_OFFSET = 48;
+/** In Nether blocks. The game finds or creates the exit within 16 blocks on each axis. */
+const MAX_SCALED_OFFSET = 24;
+/** A portal explains a jump only when the unexplained offset is small relative to the jump. */
+const MAX_OFFSET_RATIO = 0.5;
+
+function isExplainedJump(
+  jumpDistance: number,
+  offset: number,
+  maxOffset: number,
+): boolean {
+  return (
+    jumpDistance >= MIN_JUMP_DISTANCE &&
+    offset <= Math.min(maxOffset, jumpDistance * MAX_OFFSET_RATIO)
+  );
+}
+
+/** Whether origin and destination are at the two ends of a linked pair. */
+export function isLinkedPortalJump(
+  origin: WorldPoint,
+  destination: HorizontalPoint,
+  portalPairs: PortalPair[],
+): boolean {
+  const entrySide = origin.dimension;
+  if (entrySide === 'end') {
+    return false;
+  }
+  const jumpDistance = calculateDistance(origin, destination);
+  return portalPairs.some(pair => {
+    const offset =
+      calculateDistance(origin, pair[entrySide]) +
+      calculateDistance(destination, pair[OPPOSITE_SIDES[entrySide]]);
+    return isExplainedJump(jumpDistance, offset, MAX_LINKED_OFFSET);
+  });
+}
+
+/** Whether destination is origin ÷ 8 from the Overworld, or origin × 8 from the Nether. */
+function isScaledJump(
+  origin: WorldPoint,
+  destination: HorizontalPoint,
+): boolean {
+  const scale = origin.dimension === 'nether' ? NETHER_SCALE : 1;
+  return isExplainedJump(
+    calculateDistance(origin, destination),
+    calculateDistance(convertThroughPortal(origin), destination),
+    MAX_SCALED_OFFSET * scale,
+  );
+}
+
+/** Returns the dimension after a jump, for overlay text that has no dimension line. */
+export function inferDimension(
+  origin: WorldPoint | null,
+  destination: HorizontalPoint,
+  portalPairs: PortalPair[],
+): Dimension {
+  if (!origin) {
+    return 'overworld';
+  }
+  if (origin.dimension === 'end') {
+    return 'end';
+  }
+  const isPortalJump =
+    isLinkedPortalJump(origin, destination, portalPairs) ||
+    isScaledJump(origin, destination);
+  return isPortalJump ? OPPOSITE_SIDES[origin.dimension] : origin.dimension;
+}

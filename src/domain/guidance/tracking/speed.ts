@@ -1,0 +1,62 @@
+import {calculateDistance} from '../distance';
+import {
+  findLastSample,
+  getElapsedSeconds,
+  type Sample,
+  type Track,
+} from './track';
+
+const WINDOW_MS = 2500;
+/** Blocks per second. Sneaking, the slowest gait, is 1.3. */
+const MIN_SPEED = 1;
+/** The speed is steady when two consecutive windows are within this fraction of their overall speed. */
+const STEADY_TOLERANCE = 0.1;
+/** A steady speed stays in use until the speed differs from it by this fraction. */
+const UNSTEADY_TOLERANCE = 0.35;
+/** Smaller changes are rounding noise, which would make the ETA jitter. */
+const UPDATE_TOLERANCE = 0.08;
+
+function calculateSpeed(start: Sample, end: Sample): number {
+  return calculateDistance(start, end) / getElapsedSeconds(start, end);
+}
+
+function findWindowStart(track: Track, end: Sample): Sample | undefined {
+  return findLastSample(
+    track,
+    sample => end.timestamp - sample.timestamp >= WINDOW_MS,
+  );
+}
+
+function isWithin(
+  tolerance: number,
+  speed: number,
+  reference: number | null,
+): boolean {
+  return (
+    reference !== null && Math.abs(speed - reference) <= reference * tolerance
+  );
+}
+
+/** Returns the speed at `last` in blocks per second, or null when it is not steady. */
+export function updateSteadySpeed(
+  previousSpeed: number | null,
+  track: Track,
+  last: Sample,
+): number | null {
+  const middle = findWindowStart(track, last);
+  const first = middle && findWindowStart(track, middle);
+  if (!first) {
+    return null;
+  }
+  const speed = calculateSpeed(first, last);
+  const isSteady =
+    speed >= MIN_SPEED &&
+    isWithin(STEADY_TOLERANCE, calculateSpeed(first, middle), speed) &&
+    isWithin(STEADY_TOLERANCE, calculateSpeed(middle, last), speed);
+  if (isSteady && !isWithin(UPDATE_TOLERANCE, speed, previousSpeed)) {
+    return speed;
+  }
+  return isWithin(UNSTEADY_TOLERANCE, speed, previousSpeed)
+    ? previousSpeed
+    : null;
+}
