@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {idSchema} from './common';
 import type {Location} from './location';
 
-/** A portal location belongs to at most one link. */
+/** Both locations have the category `portal`, and each belongs to at most one link. */
 export const portalLinkSchema = z.object({
   id: idSchema,
   worldId: idSchema,

@@ -1,0 +1,5 @@
+import {savePlayerPosition} from '@/domain/worlds/savePlayerPosition';
+
+import {createChangeAtom} from './commitChanges';
+
+export const savePlayerPositionAtom = createChangeAtom(savePlayerPosition);

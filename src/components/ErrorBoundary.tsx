@@ -1,0 +1,38 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {Component, type PropsWithChildren} from 'react';
+
+import {Button} from './Button';
+import {EmptyState} from './EmptyState';
+import {IconCircle} from './IconCircle';
+import {ScreenBackground} from './ScreenLayout';
+
+/** Replaces its children after a render error, and remounts them on request. */
+export class ErrorBoundary extends Component<
+  PropsWithChildren,
+  {hasError: boolean}
+> {
+  state = {hasError: false};
+
+  static getDerivedStateFromError() {
+    return {hasError: true};
+  }
+
+  render() {
+    if (!this.state.hasError) {
+      return this.props.children;
+    }
+    return (
+      <ScreenBackground>
+        <EmptyState
+          artwork={<IconCircle icon={TriangleAlert} tone="error" size={72} />}
+          title="Something went wrong"
+          message="This screen stopped working. Everything you saved is still here.">
+          <Button
+            label="Back to Worlds"
+            onPress={() => this.setState({hasError: false})}
+          />
+        </EmptyState>
+      </ScreenBackground>
+    );
+  }
+}

@@ -1,0 +1,12 @@
+import {AppText} from './AppText';
+
+export function FieldError({message}: {message: string | undefined}) {
+  if (message === undefined) {
+    return null;
+  }
+  return (
+    <AppText role="alert" variant="caption" color="error">
+      {message}
+    </AppText>
+  );
+}

@@ -1,0 +1,77 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactNode} from 'react';
+import styled from 'styled-components/native';
+
+import type {ColorName} from '@/theme/themes';
+
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Column, Row} from './Stack';
+import {Touchable, type TouchableProps} from './Touchable';
+
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-label'
+> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** Right-aligned secondary text. */
+  value?: string;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  leading,
+  onPress,
+  trailing = onPress && (
+    <Icon icon={ChevronRight} color="secondaryText" size={20} />
+  ),
+  ...accessibilityProps
+}: ListRowProps) {
+  const content = (
+    <Container $gap={12}>
+      {leading}
+      <Column $fill>
+        <AppText color={titleColor} weight={subtitle ? 'semiBold' : 'medium'}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="secondaryText">
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      {value !== undefined && (
+        <Value color="secondaryText" numberOfLines={1}>
+          {value}
+        </Value>
+      )}
+      {trailing}
+    </Container>
+  );
+  if (!onPress) {
+    return content;
+  }
+  return (
+    <Touchable {...accessibilityProps} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  );
+}
+
+const Container = styled(Row)`
+  min-height: 52px;
+  padding: 10px 0;
+`;
+
+const Value = styled(AppText)`
+  max-width: 50%;
+`;

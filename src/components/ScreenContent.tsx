@@ -1,0 +1,26 @@
+import type {PropsWithChildren} from 'react';
+import {StyleSheet} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+
+import {useBottomPadding} from '@/hooks/useBottomPadding';
+import {BUTTON_HEIGHT, SCREEN_PADDING} from '@/theme/metrics';
+
+/** Clears the `ScreenFooter` above the keyboard and leaves room for a field error. */
+const FOCUSED_FIELD_OFFSET = BUTTON_HEIGHT + 72;
+
+/** The scrolling body of a screen. It keeps the focused field above the keyboard. */
+export function ScreenContent({children}: PropsWithChildren) {
+  const paddingBottom = useBottomPadding();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, {paddingBottom}]}>
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: 16, paddingHorizontal: SCREEN_PADDING, paddingTop: 4},
+});

@@ -1,0 +1,1 @@
+export {WorldFormScreen} from './WorldFormScreen';

@@ -1,0 +1,25 @@
+import styled from 'styled-components/native';
+
+import {Row} from '@/components/Stack';
+import {Touchable} from '@/components/Touchable';
+import {RADII, SCREEN_PADDING} from '@/theme/metrics';
+import type {ColorName} from '@/theme/themes';
+
+export const Header = styled(Row)`
+  padding: 12px ${SCREEN_PADDING}px 10px;
+  justify-content: space-between;
+`;
+
+export const CardRow = styled(Row)<{$background: ColorName}>`
+  padding-right: 4px;
+  border-radius: ${RADII.card}px;
+  background-color: ${({theme, $background}) => theme.colors[$background]};
+`;
+
+export const CardButton = styled(Touchable)`
+  flex: 1;
+  padding: 12px 0 12px 12px;
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+`;

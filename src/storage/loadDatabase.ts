@@ -1,0 +1,27 @@
+import {
+  COLLECTION_NAMES,
+  type Database,
+  EMPTY_DATABASE,
+} from '@/models/database';
+import type {KeyValueStore} from '@/services/KeyValueStore';
+
+import {getCollectionKey, readManifest} from './manifest';
+
+/** Reads the live collections without validating their records. Throws when one is unreadable. */
+export function loadDatabase(store: KeyValueStore): Database {
+  const manifest = readManifest(store);
+  const database = {...EMPTY_DATABASE};
+  for (const name of COLLECTION_NAMES) {
+    const revision = manifest?.collectionRevisions[name];
+    if (revision === undefined) {
+      continue;
+    }
+    const key = getCollectionKey(name, revision);
+    const text = store.getString(key);
+    if (text === undefined) {
+      throw new Error(`The manifest references the missing key "${key}"`);
+    }
+    database[name] = JSON.parse(text);
+  }
+  return database;
+}
