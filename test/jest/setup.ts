@@ -9,3 +9,23 @@ jest.mock(
 );
 
 setUpTests();
+
+// Every test that renders the app runs offline and fails on any network call.
+const networkCall = jest.fn(() => {
+  throw new Error('The network is unavailable');
+});
+Object.assign(globalThis, {
+  fetch: networkCall,
+  XMLHttpRequest: networkCall,
+  WebSocket: networkCall,
+});
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  networkCall.mockClear();
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  expect(networkCall).not.toHaveBeenCalled();
+});

@@ -1,0 +1,16 @@
+import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
+import {createRoot} from 'react-dom/client';
+
+import {createPreviewServices} from './services/createPreviewServices';
+
+async function startPreview() {
+  await LoadSkiaWeb({locateFile: fileName => `/canvaskit/${fileName}`});
+  // Skia reads global.CanvasKit during module evaluation, so App is imported after it has loaded.
+  const {App} = await import('@/App');
+  const services = await createPreviewServices();
+  createRoot(document.getElementById('phone')!).render(
+    <App services={services} />,
+  );
+}
+
+startPreview();

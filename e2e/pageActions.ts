@@ -1,0 +1,43 @@
+import {type Page, test} from '@playwright/test';
+
+const ANIMATION_TIMEOUT_MS = 600;
+
+export function getPhone(page: Page) {
+  return page.locator('#phone');
+}
+
+/** Ignores the screens below the focused one, which stay mounted. */
+export function getVisibleText(page: Page, text: string | RegExp) {
+  return getPhone(page).getByText(text, {exact: true}).filter({visible: true});
+}
+
+export async function pressControl(
+  page: Page,
+  role: Parameters<Page['getByRole']>[0],
+  name: string | RegExp,
+) {
+  await getPhone(page).getByRole(role, {name, exact: true}).click();
+}
+
+/** Presses each button in order. */
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await pressControl(page, 'button', name);
+  }
+}
+
+export async function fillFields(
+  page: Page,
+  valuesByLabel: Record<string, string>,
+) {
+  for (const [name, value] of Object.entries(valuesByLabel)) {
+    await getPhone(page).getByRole('textbox', {name, exact: true}).fill(value);
+  }
+}
+
+/** Writes build/screenshots/THEME-WIDTH/NAME.png. */
+export async function captureScreen(page: Page, name: string) {
+  const variantName = test.info().project.name.replace('screenshots-', '');
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await page.screenshot({path: `build/screenshots/${variantName}/${name}.png`});
+}
