@@ -1,11 +1,3 @@
-const AGE_UNITS = [
-  {label: 'd', durationMs: 86_400_000},
-  {label: 'h', durationMs: 3_600_000},
-  {label: 'min', durationMs: 60_000},
-  {label: 's', durationMs: 1000},
-];
-const JUST_NOW_MS = 5000;
-
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -19,13 +11,4 @@ export function formatDuration(durationSeconds: number): string {
   return hours > 0
     ? `${hours}:${padTwoDigits(minutes)}:${seconds}`
     : `${minutes}:${seconds}`;
-}
-
-/** Returns "just now", "12 s ago", "3 min ago", "2 h ago" or "5 d ago". */
-export function formatPositionAge(ageMs: number): string {
-  const unit = AGE_UNITS.find(({durationMs}) => ageMs >= durationMs);
-  if (!unit || ageMs < JUST_NOW_MS) {
-    return 'just now';
-  }
-  return `${Math.floor(ageMs / unit.durationMs)} ${unit.label} ago`;
 }
