@@ -1,0 +1,1 @@
+export {PositionEditorSheet} from './PositionEditorSheet';
