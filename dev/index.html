@@ -32,7 +32,6 @@
         display: flex;
         align-items: center;
         justify-content: center;
-        gap: 32px;
         background: #c9ccd6;
       }
       #phone {
@@ -51,6 +50,7 @@
       #controls {
         display: none;
         width: 240px;
+        margin-left: 32px;
         font: 14px 'Pretendard-Medium';
       }
       @media (min-width: 720px) {
