@@ -24,6 +24,8 @@ export interface FileSystem {
   appendBase64(path: string, base64: string): Promise<void>;
   /** Replaces an existing destination. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Atomic within one directory. The destination must not exist. */
+  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. Resolves when the path is missing. */
   deletePath(path: string): Promise<void>;
   /** Returns the URI from which an `Image` loads the file. */

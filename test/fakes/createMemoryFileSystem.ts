@@ -51,6 +51,13 @@ export function createMemoryFileSystem(
     async copyFile(sourcePath, destinationPath) {
       files.set(destinationPath, getBytes(sourcePath));
     },
+    async moveFile(sourcePath, destinationPath) {
+      if (files.has(destinationPath)) {
+        throw new Error(`EEXIST: file "${destinationPath}" already exists`);
+      }
+      files.set(destinationPath, getBytes(sourcePath));
+      files.delete(sourcePath);
+    },
     async deletePath(path) {
       [path, ...listPaths(path)].forEach(filePath => files.delete(filePath));
     },

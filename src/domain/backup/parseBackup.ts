@@ -1,0 +1,39 @@
+import {z} from 'zod';
+
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  type BackupDocument,
+  backupSchema,
+} from '@/models/backup';
+
+import {BackupError} from './BackupError';
+import {validateReferences} from './validateReferences';
+
+const formatSchema = z.object({format: z.literal(BACKUP_FORMAT)});
+const newerVersionSchema = z.object({version: z.number().gt(BACKUP_VERSION)});
+
+/** Throws a `BackupError` when `json` has another format or a newer version. */
+export function validateBackupHeader(json: unknown): void {
+  if (!formatSchema.safeParse(json).success) {
+    throw new BackupError({kind: 'foreignFile'});
+  }
+  if (newerVersionSchema.safeParse(json).success) {
+    throw new BackupError({kind: 'newerVersion'});
+  }
+}
+
+/** Validates the format, the version, each record and each reference. Throws a `BackupError`. */
+export function parseBackup(json: unknown): BackupDocument {
+  validateBackupHeader(json);
+  const {data: backup, error} = backupSchema.safeParse(json);
+  if (error) {
+    const path = error.issues[0]?.path ?? [];
+    throw new BackupError({kind: 'invalidValue', path});
+  }
+  if (backup.scope === 'world' && backup.worlds.length !== 1) {
+    throw new BackupError({kind: 'invalidValue', path: ['worlds']});
+  }
+  validateReferences(backup);
+  return backup;
+}
