@@ -3,6 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type {LocationFilter} from '@/domain/locations/filterLocations';
 import type {CoordinateReading} from '@/models/coordinateReading';
 import type {WorldPoint} from '@/models/coordinates';
 import type {PickedImage} from '@/models/screenshot';
@@ -36,7 +37,11 @@ export type ScreenParams = {
   Navigate: {locationId: string};
   Scan: CaptureParams;
   Gallery: CaptureParams;
-  Map: {worldId: string; routeLegs?: {start: WorldPoint; end: WorldPoint}[]};
+  Map: {
+    worldId: string;
+    initialFilter?: LocationFilter;
+    routeLegs?: {start: WorldPoint; end: WorldPoint}[];
+  };
   Import: {worldId?: string};
   /** `worldId` starts a backup of that world; `document` starts a restore. */
   Backups: {worldId?: string; document?: PickedDocument};

@@ -1,0 +1,54 @@
+import styled from 'styled-components/native';
+
+import {formatCoordinate} from '@/domain/format/numbers';
+import type {LocationFields} from '@/models/location';
+
+import {AppText} from './AppText';
+import {CategoryIcon} from './CategoryIcon';
+import {DimensionBadge} from './DimensionBadge';
+import {Column, Row} from './Stack';
+
+const EN_SPACE = '\u2002';
+
+interface LocationSummaryProps {
+  location: Omit<LocationFields, 'biome' | 'notes'>;
+  /** Short text below the dimension badge, such as a distance. */
+  caption?: string;
+}
+
+/** The content of a location row. It has vertical padding only. */
+export function LocationSummary({location, caption}: LocationSummaryProps) {
+  const {name, category, dimension, x, y, z} = location;
+  return (
+    <Container $gap={12}>
+      <CategoryIcon category={category} />
+      <Column $fill $gap={1}>
+        <Line>
+          <AppText weight="semiBold" numberOfLines={2}>
+            {name}
+          </AppText>
+          <DimensionBadge dimension={dimension} />
+        </Line>
+        <Line $wrap>
+          <AppText variant="caption" color="secondaryText" isTabular>
+            {[x, y, z].map(formatCoordinate).join(EN_SPACE)}
+          </AppText>
+          {caption !== undefined && (
+            <AppText variant="caption" color="secondaryText">
+              {caption}
+            </AppText>
+          )}
+        </Line>
+      </Column>
+    </Container>
+  );
+}
+
+const Container = styled(Row)`
+  padding: 12px 0;
+`;
+
+const Line = styled(Row)`
+  column-gap: 8px;
+  justify-content: space-between;
+`;

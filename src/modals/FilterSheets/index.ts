@@ -1,0 +1,1 @@
+export {FilterSheets} from './FilterSheets';

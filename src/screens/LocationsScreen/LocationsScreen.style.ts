@@ -1,0 +1,64 @@
+import styled, {css} from 'styled-components/native';
+
+import {Touchable} from '@/components/Touchable';
+import {BUTTON_HEIGHT, RADII, SCREEN_PADDING} from '@/theme/metrics';
+import type {ColorName} from '@/theme/themes';
+
+const SWIPE_ACTION_WIDTH = 80;
+
+export const SearchContainer = styled.View`
+  padding: 0 ${SCREEN_PADDING}px 8px;
+`;
+
+export const PositionContainer = styled.View`
+  padding: 8px 0 12px;
+`;
+
+const topCorners = css`
+  border-top-left-radius: ${RADII.card}px;
+  border-top-right-radius: ${RADII.card}px;
+`;
+
+const bottomCorners = css`
+  border-bottom-left-radius: ${RADII.card}px;
+  border-bottom-right-radius: ${RADII.card}px;
+`;
+
+/** Rounds the first and last row, so that the rows appear as one card. */
+export const RowFrame = styled.View<{$isFirst: boolean; $isLast: boolean}>`
+  overflow: hidden;
+  background-color: ${({theme}) => theme.colors.surface};
+  ${({$isFirst}) => $isFirst && topCorners}
+  ${({$isLast}) => $isLast && bottomCorners}
+`;
+
+export const RowContent = styled.View`
+  padding: 0 ${SCREEN_PADDING}px;
+  background-color: ${({theme}) => theme.colors.surface};
+`;
+
+export const SwipeActions = styled.View`
+  width: ${2 * SWIPE_ACTION_WIDTH}px;
+  flex-direction: row;
+`;
+
+export const SwipeButton = styled(Touchable)<{$background: ColorName}>`
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 2px;
+  background-color: ${({theme, $background}) => theme.colors[$background]};
+`;
+
+export const FloatingButton = styled(Touchable)`
+  position: absolute;
+  right: ${SCREEN_PADDING}px;
+  min-height: ${BUTTON_HEIGHT}px;
+  padding: 0 22px;
+  flex-direction: row;
+  align-items: center;
+  gap: 8px;
+  border-radius: ${BUTTON_HEIGHT / 2}px;
+  background-color: ${({theme}) => theme.colors.primary};
+  box-shadow: 0 4px 12px rgba(0, 0, 0, 0.25);
+`;

@@ -1,0 +1,19 @@
+import Plus from 'lucide-react-native/icons/plus';
+
+import {AppText} from '@/components/AppText';
+import {Icon} from '@/components/Icon';
+import {useBottomPadding} from '@/hooks/useBottomPadding';
+
+import * as S from '../LocationsScreen.style';
+
+export function AddButton({onPress}: {onPress: () => void}) {
+  const bottom = useBottomPadding();
+  return (
+    <S.FloatingButton aria-label="Add" style={{bottom}} onPress={onPress}>
+      <Icon icon={Plus} color="onPrimary" />
+      <AppText variant="headline" color="onPrimary">
+        Add
+      </AppText>
+    </S.FloatingButton>
+  );
+}

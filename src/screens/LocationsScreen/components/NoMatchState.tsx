@@ -1,0 +1,24 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+
+import {EmptyState} from '@/components/EmptyState';
+import {IconCircle} from '@/components/IconCircle';
+import {TextButton} from '@/components/TextButton';
+import {EMPTY_FILTER} from '@/domain/locations/filterLocations';
+
+import type {LocationListState} from '../useLocationList';
+
+export function NoMatchState({list}: {list: LocationListState}) {
+  function showAllLocations() {
+    list.setQuery('');
+    list.filterControls.updateFilter(EMPTY_FILTER);
+  }
+
+  return (
+    <EmptyState
+      artwork={<IconCircle icon={SearchX} tone="neutral" size={72} />}
+      title="No locations match"
+      message="Try another word or fewer filters.">
+      <TextButton label="Show all locations" onPress={showAllLocations} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,66 @@
+import {useDeferredValue, useMemo, useState} from 'react';
+
+import {
+  EMPTY_FILTER,
+  filterLocations,
+} from '@/domain/locations/filterLocations';
+import {
+  buildSearchIndex,
+  searchLocations,
+} from '@/domain/locations/searchLocations';
+import {sortLocations, type SortOrder} from '@/domain/locations/sortLocations';
+import {useLocationFilter} from '@/hooks/useLocationFilter';
+import {useWorldLocations} from '@/hooks/useWorldLocations';
+import type {PlayerPosition} from '@/models/playerPosition';
+
+import {useDistanceCalculator} from './useDistanceCalculator';
+
+/** Sorts, filters and then searches, so that a keystroke repeats only the last step. */
+export function useLocationList(
+  worldId: string,
+  position: PlayerPosition | null,
+) {
+  const {locations, tags, locationTags} = useWorldLocations(worldId);
+  const calculateDistance = useDistanceCalculator(locations, position);
+  const [sortOrder, setSortOrder] = useState<SortOrder>('recent');
+  const filterControls = useLocationFilter(tags, EMPTY_FILTER);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const isSearching = deferredQuery !== '';
+
+  const sortedLocations = useMemo(
+    () => sortLocations(locations, sortOrder, calculateDistance),
+    [locations, sortOrder, calculateDistance],
+  );
+  const filteredLocations = useMemo(
+    () => filterLocations(sortedLocations, filterControls.filter, locationTags),
+    [sortedLocations, filterControls.filter, locationTags],
+  );
+  const searchIndex = useMemo(
+    () =>
+      isSearching
+        ? buildSearchIndex(filteredLocations, {tags, locationTags})
+        : null,
+    [isSearching, filteredLocations, tags, locationTags],
+  );
+  const matchingLocations = useMemo(
+    () =>
+      searchIndex
+        ? searchLocations(searchIndex, deferredQuery)
+        : filteredLocations,
+    [searchIndex, deferredQuery, filteredLocations],
+  );
+
+  return {
+    totalCount: locations.length,
+    matchingLocations,
+    calculateDistance,
+    sortOrder,
+    setSortOrder,
+    query,
+    setQuery,
+    filterControls,
+  };
+}
+
+export type LocationListState = ReturnType<typeof useLocationList>;
