@@ -10,6 +10,7 @@ import {createAppStore} from '@/atoms/createAppStore';
 import {ErrorBoundary} from '@/components/ErrorBoundary';
 import {ToastHost} from '@/components/ToastHost';
 import {AppNavigator} from '@/navigation/AppNavigator';
+import {StorageGate} from '@/navigation/StorageGate';
 import type {Services} from '@/services/Services';
 import {ServicesContext} from '@/services/ServicesContext';
 import {darkTheme, lightTheme} from '@/theme/themes';
@@ -27,7 +28,9 @@ export function App({services}: {services: Services}) {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <ErrorBoundary>
-                  <AppNavigator />
+                  <StorageGate>
+                    <AppNavigator />
+                  </StorageGate>
                 </ErrorBoundary>
                 <ToastHost />
               </KeyboardProvider>

@@ -1,14 +1,15 @@
 import {createStore} from 'jotai';
 
 import type {Services} from '@/services/Services';
-import {loadDatabase} from '@/storage/loadDatabase';
 
-import {databaseAtom} from './database';
 import {servicesAtom} from './services';
+import {loadStoreAtom} from './storageState';
 
-export function createAppStore(services: Services) {
+export type AppStore = ReturnType<typeof createStore>;
+
+export function createAppStore(services: Services): AppStore {
   const store = createStore();
   store.set(servicesAtom, services);
-  store.set(databaseAtom, loadDatabase(services.keyValueStore));
+  store.set(loadStoreAtom);
   return store;
 }

@@ -5,7 +5,7 @@ import {type CollectionName, EMPTY_DATABASE} from '@/models/database';
 /** The committed data. Change it through `commitChangesAtom`. */
 export const databaseAtom = atom(EMPTY_DATABASE);
 
-function createCollectionAtom<Name extends CollectionName>(name: Name) {
+export function createCollectionAtom<Name extends CollectionName>(name: Name) {
   return atom(get => get(databaseAtom)[name]);
 }
 

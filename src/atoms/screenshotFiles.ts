@@ -21,26 +21,17 @@ import {screenshotsAtom} from './database';
 import {servicesAtom} from './services';
 import {toastAtom} from './toast';
 
-/** Lists of image paths that the cleanup keeps although no record references them. */
-export const protectedPathListsAtom = atom<string[][]>([]);
-
-/** Protects `filePaths`, including paths appended later, until the returned function is called. */
-export const protectFilesAtom = atom(null, (_get, set, filePaths: string[]) => {
-  set(protectedPathListsAtom, lists => [...lists, filePaths]);
-  return () =>
-    set(protectedPathListsAtom, lists =>
-      lists.filter(list => list !== filePaths),
-    );
-});
+/** The files of every open staging. The cleanup keeps them although no record references them. */
+export const stagedPathsAtom = atom<string[]>([]);
 
 export const openStagingAtom = atom(null, (get, set): ScreenshotStaging => {
   const {fileSystem} = get(servicesAtom);
-  const stagedPaths: string[] = [];
-  const endProtection = set(protectFilesAtom, stagedPaths);
+  const ownPaths: string[] = [];
   return {
     async stageFile(mimeType, writeFile) {
       const filePath = buildScreenshotPath(createId(), mimeType);
-      stagedPaths.push(filePath);
+      ownPaths.push(filePath);
+      set(stagedPathsAtom, paths => [...paths, filePath]);
       await fileSystem.createDirectory(
         resolveDocumentPath(fileSystem, SCREENSHOT_DIRECTORY),
       );
@@ -48,10 +39,11 @@ export const openStagingAtom = atom(null, (get, set): ScreenshotStaging => {
       return filePath;
     },
     releaseFiles() {
-      endProtection();
+      const releasedPaths = ownPaths.splice(0);
+      set(stagedPathsAtom, paths => excludePaths(paths, releasedPaths));
       return deleteDocumentFiles(
         fileSystem,
-        excludePaths(stagedPaths.splice(0), getFilePaths(get(screenshotsAtom))),
+        excludePaths(releasedPaths, getFilePaths(get(screenshotsAtom))),
       );
     },
   };

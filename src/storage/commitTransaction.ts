@@ -1,44 +1,64 @@
-import {COLLECTION_NAMES, type DatabaseChanges} from '@/models/database';
+import {
+  COLLECTION_NAMES,
+  type Database,
+  type DatabaseChanges,
+} from '@/models/database';
 import type {KeyValueStore} from '@/services/KeyValueStore';
 
 import {
+  EMPTY_MANIFEST,
   getCollectionKey,
+  listCollectionKeys,
   type Manifest,
   MANIFEST_KEY,
   readManifest,
-  STORE_FORMAT_VERSION,
 } from './manifest';
+import {removeUnreferencedKeys} from './removeUnreferencedKeys';
 
-/** Stores all changes or none: they take effect with the single manifest write. Throws on failure. */
+function writeNextRevision(
+  store: KeyValueStore,
+  baseManifest: Manifest,
+  changes: DatabaseChanges,
+): void {
+  const changedNames = COLLECTION_NAMES.filter(
+    name => changes[name] !== undefined,
+  );
+  // The manifest must never be the only key: MMKV overwrites a single key in place, not atomically.
+  if (changedNames.length === 0) {
+    return;
+  }
+  const revision = baseManifest.revision + 1;
+  const collectionRevisions = {...baseManifest.collectionRevisions};
+  try {
+    for (const name of changedNames) {
+      store.setString(
+        getCollectionKey(name, revision),
+        JSON.stringify(changes[name]),
+      );
+      collectionRevisions[name] = revision;
+    }
+    const manifest: Manifest = {...baseManifest, revision, collectionRevisions};
+    store.setString(MANIFEST_KEY, JSON.stringify(manifest));
+  } finally {
+    removeUnreferencedKeys(store);
+  }
+}
+
+/** Stores all changes or none: they take effect with the single manifest write. Throws only when none did. */
 export function commitTransaction(
   store: KeyValueStore,
   changes: DatabaseChanges,
 ): void {
-  const previousManifest = readManifest(store);
-  const revision = (previousManifest?.revision ?? 0) + 1;
-  const collectionRevisions = {...previousManifest?.collectionRevisions};
-  const changedNames = COLLECTION_NAMES.filter(
-    name => changes[name] !== undefined,
-  );
+  writeNextRevision(store, readManifest(store), changes);
+}
 
-  for (const name of changedNames) {
-    store.setString(
-      getCollectionKey(name, revision),
-      JSON.stringify(changes[name]),
-    );
-    collectionRevisions[name] = revision;
-  }
-  const manifest: Manifest = {
-    formatVersion: STORE_FORMAT_VERSION,
-    revision,
-    collectionRevisions,
-  };
-  store.setString(MANIFEST_KEY, JSON.stringify(manifest));
-
-  for (const name of changedNames) {
-    const supersededRevision = previousManifest?.collectionRevisions[name];
-    if (supersededRevision !== undefined) {
-      store.removeKey(getCollectionKey(name, supersededRevision));
-    }
-  }
+/** Replaces a store, readable or not, in one transaction whose revision exceeds `baseRevision`. */
+export function replaceDatabase(
+  store: KeyValueStore,
+  database: Database,
+  baseRevision: number,
+): void {
+  const keyRevisions = listCollectionKeys(store).map(key => key.revision);
+  const revision = Math.max(baseRevision, ...keyRevisions);
+  writeNextRevision(store, {...EMPTY_MANIFEST, revision}, database);
 }

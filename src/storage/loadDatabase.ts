@@ -9,10 +9,10 @@ import {getCollectionKey, readManifest} from './manifest';
 
 /** Reads the live collections without validating their records. Throws when one is unreadable. */
 export function loadDatabase(store: KeyValueStore): Database {
-  const manifest = readManifest(store);
+  const {collectionRevisions} = readManifest(store);
   const database = {...EMPTY_DATABASE};
   for (const name of COLLECTION_NAMES) {
-    const revision = manifest?.collectionRevisions[name];
+    const revision = collectionRevisions[name];
     if (revision === undefined) {
       continue;
     }
@@ -21,7 +21,11 @@ export function loadDatabase(store: KeyValueStore): Database {
     if (text === undefined) {
       throw new Error(`The manifest references the missing key "${key}"`);
     }
-    database[name] = JSON.parse(text);
+    const collection = JSON.parse(text);
+    if (Array.isArray(collection) !== Array.isArray(EMPTY_DATABASE[name])) {
+      throw new TypeError(`The value of key "${key}" has the wrong type`);
+    }
+    database[name] = collection;
   }
   return database;
 }

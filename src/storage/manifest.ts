@@ -3,7 +3,8 @@ import {z} from 'zod';
 import {COLLECTION_NAMES, type CollectionName} from '@/models/database';
 import type {KeyValueStore} from '@/services/KeyValueStore';
 
-export const STORE_FORMAT_VERSION = 1;
+import {parseVersionedJson, STORE_FORMAT_VERSION} from './formatVersion';
+
 export const MANIFEST_KEY = 'manifest';
 
 const manifestSchema = z.object({
@@ -15,6 +16,13 @@ const manifestSchema = z.object({
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
+/** Describes a store without a committed transaction. */
+export const EMPTY_MANIFEST: Manifest = {
+  formatVersion: STORE_FORMAT_VERSION,
+  revision: 0,
+  collectionRevisions: {},
+};
+
 export function getCollectionKey(
   name: CollectionName,
   revision: number,
@@ -22,8 +30,19 @@ export function getCollectionKey(
   return `${name}.${revision}`;
 }
 
-/** Returns null when the store has no manifest. Throws when the manifest is invalid. */
-export function readManifest(store: KeyValueStore): Manifest | null {
+/** Throws when the manifest is invalid or has a newer format. */
+export function readManifest(store: KeyValueStore): Manifest {
   const text = store.getString(MANIFEST_KEY);
-  return text === undefined ? null : manifestSchema.parse(JSON.parse(text));
+  return text === undefined
+    ? EMPTY_MANIFEST
+    : parseVersionedJson(text, manifestSchema);
+}
+
+/** Lists the stored collection keys, live or not. */
+export function listCollectionKeys(store: KeyValueStore) {
+  return store.getAllKeys().flatMap(key => {
+    const [, prefix, suffix] = /^(\w+)\.(\d+)$/.exec(key) ?? [];
+    const name = COLLECTION_NAMES.find(candidate => candidate === prefix);
+    return name ? [{key, name, revision: Number(suffix)}] : [];
+  });
 }
