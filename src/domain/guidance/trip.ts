@@ -1,4 +1,5 @@
 import type {CoordinateReading} from '@/models/coordinateReading';
+import type {Dimension} from '@/models/dimension';
 import type {PlayerPose} from '@/models/playerPosition';
 import type {PortalPair} from '@/models/portalLink';
 import type {TravelMode} from '@/models/travelMode';
@@ -44,7 +45,8 @@ export type TripAction =
   | {type: 'position-set'; pose: PlayerPose; source: PositionSource}
   | {type: 'reading-received'; reading: CoordinateReading}
   | {type: 'tick'}
-  | {type: 'live-started'}
+  /** `dimension` is for overlay text without a dimension line. It defaults to that of the pose. */
+  | {type: 'live-started'; dimension?: Dimension}
   | {type: 'live-stopped'}
   /** Moves the player to the exit of the route's next portal. */
   | {type: 'portal-crossed'}
