@@ -2,10 +2,11 @@ import {projectPoint} from '@/domain/guidance/angles';
 import {convertThroughPortal} from '@/domain/guidance/netherScale';
 import type {TripConfig} from '@/domain/guidance/trip';
 import type {WorldPoint} from '@/models/coordinates';
+import type {PlayerPosition} from '@/models/playerPosition';
 import type {TravelMode} from '@/models/travelMode';
 import {EDITIONS} from '@/models/world';
 
-import {buildLocation, buildPortalPair} from '../builders';
+import {buildLocation, buildPlayerPosition, buildPortalPair} from '../builders';
 import type {Random} from '../createRandom';
 import type {OverlayFormat} from './overlayText';
 import {pickItem, pickNumber} from './randomValues';
@@ -22,10 +23,14 @@ export type RouteKind = (typeof ROUTE_KINDS)[number];
 const JAVA_FORMATS = ['java', 'java-legacy', 'java-partial'] as const;
 /** Half of the trips use the default radius. */
 const ARRIVAL_RADII = [2, 4, 8, 8, 8, 16];
+/** A simulated trip starts at timestamp 0. */
+const STORED_POSITION_AGE_MS = 600_000;
 const WORLD_ORIGIN: WorldPoint = {x: 0, y: 64, z: 0, dimension: 'overworld'};
 
 export interface Scenario extends TripConfig {
   start: WorldPoint;
+  /** The app's stored position: outdated, but in the dimension of `start`. */
+  position: PlayerPosition;
   routeKind: RouteKind;
   travelMode: TravelMode;
   overlayFormat: OverlayFormat;
@@ -97,6 +102,10 @@ export function createScenario(
   const edition = pickItem(random, EDITIONS);
   return {
     start,
+    position: buildPlayerPosition({
+      ...pickPoint(random, start, 0, 200),
+      updatedAt: new Date(-STORED_POSITION_AGE_MS).toISOString(),
+    }),
     target: buildLocation({...end, name: 'Target'}),
     portalPairs,
     edition,

@@ -3,11 +3,7 @@ import {calculateDistance} from '@/domain/guidance/distance';
 import {getGuidance} from '@/domain/guidance/getGuidance';
 import {planRoutes, selectDefaultRoute} from '@/domain/guidance/planRoutes';
 import {reduceTrip} from '@/domain/guidance/reduceTrip';
-import type {
-  TripAction,
-  TripState,
-  TripTransition,
-} from '@/domain/guidance/trip';
+import type {TripState, TripTransition} from '@/domain/guidance/trip';
 import {parseCoordinateText} from '@/domain/scan/parseCoordinateText';
 import {TRAVEL_SPEEDS} from '@/models/travelMode';
 
@@ -51,7 +47,6 @@ function startLiveTrip(scenario: Scenario): TripState {
   const state = createTrip({
     ...scenario,
     selectedRouteId: null,
-    position: null,
     timestamp: 0,
   });
   return reduceTrip(state, {type: 'live-started', timestamp: 0}).state;
@@ -67,8 +62,11 @@ function processFrame(
   if (!reading) {
     return tick;
   }
-  const action: TripAction = {type: 'reading-received', reading};
-  const next = reduceTrip(tick.state, {...action, timestamp});
+  const next = reduceTrip(tick.state, {
+    type: 'reading-received',
+    reading,
+    timestamp,
+  });
   return {state: next.state, effects: [...tick.effects, ...next.effects]};
 }
 

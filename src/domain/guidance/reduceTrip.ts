@@ -1,5 +1,6 @@
 import {match} from 'ts-pattern';
 
+import type {Dimension} from '@/models/dimension';
 import type {PlayerPose} from '@/models/playerPosition';
 
 import {isWithinRadius} from './arrival';
@@ -78,6 +79,7 @@ function selectRoute(
 function startLiveTracking(
   state: TripState,
   timestamp: number,
+  dimension?: Dimension,
 ): TripTransition {
   if (state.tracker || state.hasArrived) {
     return createTransition(state);
@@ -85,7 +87,7 @@ function startLiveTracking(
   // The player stops watching the screen now, so the leg is announced again.
   return createTransition({
     ...state,
-    tracker: createTracker(state.pose, timestamp),
+    tracker: createTracker(state.pose, timestamp, dimension),
     voice: INITIAL_VOICE_STATE,
   });
 }
@@ -112,7 +114,9 @@ export function reduceTrip(state: TripState, event: TripEvent): TripTransition {
     .with({type: 'travel-mode-changed'}, ({travelMode}) =>
       createTransition({...state, travelMode}),
     )
-    .with({type: 'live-started'}, () => startLiveTracking(state, timestamp))
+    .with({type: 'live-started'}, ({dimension}) =>
+      startLiveTracking(state, timestamp, dimension),
+    )
     .with({type: 'live-stopped'}, () =>
       createTransition({...state, tracker: null}),
     )

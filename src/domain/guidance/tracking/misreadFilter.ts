@@ -32,15 +32,6 @@ export interface MisreadFilter {
   confirmedPoint: WorldPoint | null;
 }
 
-export function createMisreadFilter(point: WorldPoint | null): MisreadFilter {
-  return {
-    track: [],
-    dimension: point?.dimension ?? 'overworld',
-    candidates: [],
-    confirmedPoint: point,
-  };
-}
-
 export function isTrackConfirmed(track: Track): boolean {
   return track.length >= CONFIRMATION_COUNT;
 }
@@ -119,7 +110,9 @@ function addCandidate(
   const [jumpEnd = reading] = candidates;
   const dimension =
     candidates.find(candidate => candidate.dimension)?.dimension ??
-    inferDimension(filter.confirmedPoint, jumpEnd, portalPairs);
+    (filter.confirmedPoint
+      ? inferDimension(filter.confirmedPoint, jumpEnd, portalPairs)
+      : filter.dimension);
 
   const jumpStart = filter.track.at(-1);
   // A track with fewer readings than the candidates started with a misread.

@@ -60,13 +60,10 @@ function isScaledJump(
 
 /** Returns the dimension after a jump, for overlay text that has no dimension line. */
 export function inferDimension(
-  origin: WorldPoint | null,
+  origin: WorldPoint,
   destination: HorizontalPoint,
   portalPairs: PortalPair[],
 ): Dimension {
-  if (!origin) {
-    return 'overworld';
-  }
   if (origin.dimension === 'end') {
     return 'end';
   }

@@ -4,11 +4,7 @@ import type {PortalPair} from '@/models/portalLink';
 
 import {type TrackedFacing, UNKNOWN_FACING, updateFacing} from './facing';
 import {estimateHeight} from './height';
-import {
-  createMisreadFilter,
-  filterReading,
-  type MisreadFilter,
-} from './misreadFilter';
+import {filterReading, type MisreadFilter} from './misreadFilter';
 import {updateSteadySpeed} from './speed';
 import type {TimedReading} from './track';
 
@@ -25,11 +21,17 @@ export interface Tracker {
 export function createTracker(
   pose: PlayerPose | null,
   timestamp: number,
+  dimension = pose?.dimension ?? 'overworld',
 ): Tracker {
   return {
     status: 'searching',
     updatedAt: timestamp,
-    filter: createMisreadFilter(pose),
+    filter: {
+      track: [],
+      dimension,
+      candidates: [],
+      confirmedPoint: pose?.dimension === dimension ? pose : null,
+    },
     facing: UNKNOWN_FACING,
     steadySpeed: null,
   };
