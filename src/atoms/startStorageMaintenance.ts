@@ -1,5 +1,6 @@
 import {atom} from 'jotai';
 
+import {deleteBackupFiles} from '@/storage/backup/writeBackupFile';
 import {readManifest} from '@/storage/manifest';
 import {listPreservedImages} from '@/storage/preservedImages';
 import {removeUnreferencedKeys} from '@/storage/removeUnreferencedKeys';
@@ -75,7 +76,9 @@ export function startStorageMaintenance(store: AppStore): () => void {
       store.sub(createCollectionAtom(name), scheduleRun),
     ),
   ];
-  removeUnreferencedKeys(store.get(servicesAtom).keyValueStore);
+  const {keyValueStore, fileSystem} = store.get(servicesAtom);
+  removeUnreferencedKeys(keyValueStore);
+  deleteBackupFiles(fileSystem).catch(() => {});
   scheduleRun();
 
   return () => {

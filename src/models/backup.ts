@@ -11,7 +11,9 @@ import {
 export const BACKUP_FORMAT = 'coordkeeper-backup';
 export const BACKUP_VERSION = 1;
 
-const IMAGE_MIME_TYPES = Object.keys(IMAGE_EXTENSIONS) as ImageMimeType[];
+export const IMAGE_MIME_TYPES = Object.keys(
+  IMAGE_EXTENSIONS,
+) as ImageMimeType[];
 
 /** The image fields of an element of `screenshots`, validated one element at a time. */
 export const backupImageSchema = z.object({

@@ -3,7 +3,11 @@ export type BackupPath = readonly PropertyKey[];
 
 export type BackupFailure =
   | {kind: 'foreignFile' | 'newerVersion' | 'truncated' | 'invalidJson'}
-  | {kind: 'invalidValue' | 'invalidReference' | 'duplicate'; path: BackupPath}
+  | {
+      kind:
+        'invalidValue' | 'invalidReference' | 'duplicate' | 'screenshotLimit';
+      path: BackupPath;
+    }
   | {kind: 'insufficientSpace'; missingByteCount: number};
 
 /** An expected reason for which a backup cannot be written or restored. */

@@ -1,6 +1,7 @@
 import {match} from 'ts-pattern';
 
 import {formatInteger} from '@/domain/format/numbers';
+import {MAX_SCREENSHOTS_PER_LOCATION} from '@/models/screenshot';
 
 import type {BackupFailure, BackupPath} from './BackupError';
 import {formatByteCount} from './formatByteCount';
@@ -70,6 +71,11 @@ export function describeBackupFailure(failure: BackupFailure): FailureText {
     )
     .with({kind: 'duplicate'}, ({path}) =>
       describeDamage(`${describeRecord(path)} repeats an earlier one.`),
+    )
+    .with({kind: 'screenshotLimit'}, ({path}) =>
+      describeDamage(
+        `${describeRecord(path)} is over the limit of ${MAX_SCREENSHOTS_PER_LOCATION} for its location.`,
+      ),
     )
     .with({kind: 'insufficientSpace'}, ({missingByteCount}) => ({
       title: 'Not enough storage',

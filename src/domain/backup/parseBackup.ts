@@ -6,6 +6,7 @@ import {
   type BackupDocument,
   backupSchema,
 } from '@/models/backup';
+import {MAX_SCREENSHOTS_PER_LOCATION} from '@/models/screenshot';
 
 import {BackupError} from './BackupError';
 import {validateReferences} from './validateReferences';
@@ -23,6 +24,20 @@ export function validateBackupHeader(json: unknown): void {
   }
 }
 
+function validateScreenshotCounts({screenshots}: BackupDocument): void {
+  const countsByLocationId = new Map<string, number>();
+  screenshots.forEach(({locationId}, index) => {
+    const count = (countsByLocationId.get(locationId) ?? 0) + 1;
+    if (count > MAX_SCREENSHOTS_PER_LOCATION) {
+      throw new BackupError({
+        kind: 'screenshotLimit',
+        path: ['screenshots', index],
+      });
+    }
+    countsByLocationId.set(locationId, count);
+  });
+}
+
 /** Validates the format, the version, each record and each reference. Throws a `BackupError`. */
 export function parseBackup(json: unknown): BackupDocument {
   validateBackupHeader(json);
@@ -35,5 +50,6 @@ export function parseBackup(json: unknown): BackupDocument {
     throw new BackupError({kind: 'invalidValue', path: ['worlds']});
   }
   validateReferences(backup);
+  validateScreenshotCounts(backup);
   return backup;
 }

@@ -1,0 +1,58 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import {useEffect} from 'react';
+
+import {AppText} from '@/components/AppText';
+import {Button} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
+import {IconCircle} from '@/components/IconCircle';
+import {ProgressBar} from '@/components/ProgressBar';
+import {ScreenFooter} from '@/components/ScreenFooter';
+import {useServices} from '@/services/ServicesContext';
+
+import type {StepProps} from '../BackupsStep';
+
+const TRANSFERS = {
+  write: {
+    icon: Archive,
+    title: 'Making your backup',
+    message: 'Keep Wayblock open. Next you choose where to save it.',
+  },
+  read: {
+    icon: ArchiveRestore,
+    title: 'Checking the backup',
+    message: 'Nothing changes until you’ve seen what’s in it.',
+  },
+};
+
+export function TransferProgress({step, onClose}: StepProps<'progress'>) {
+  const {wakeLock} = useServices();
+  const {icon, title, message} = TRANSFERS[step.kind];
+
+  // The screen timeout would suspend the app during a long transfer.
+  useEffect(() => {
+    wakeLock.acquireLock();
+    return () => wakeLock.releaseLock();
+  }, [wakeLock]);
+
+  return (
+    <>
+      <EmptyState
+        artwork={<IconCircle icon={icon} size={72} />}
+        title={title}
+        message={message}>
+        <ProgressBar label={title} fraction={step.percentage / 100} />
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          align="center"
+          isTabular>
+          {step.percentage}%
+        </AppText>
+      </EmptyState>
+      <ScreenFooter>
+        <Button label="Cancel" variant="secondary" onPress={onClose} />
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Check from 'lucide-react-native/icons/check';
+import Download from 'lucide-react-native/icons/download';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Share from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import {Button} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
+import {IconCircle} from '@/components/IconCircle';
+import {Notice} from '@/components/Notice';
+import {ScreenFooter} from '@/components/ScreenFooter';
+import {Row} from '@/components/Stack';
+import {formatByteCount} from '@/domain/backup/formatByteCount';
+import {formatCount} from '@/domain/format/numbers';
+
+import type {StepProps} from '../BackupsStep';
+import {useBackupExport} from '../useBackupExport';
+
+const OUTCOMES = {
+  cancelled: {
+    icon: Archive,
+    tone: 'primary',
+    title: 'Your backup is ready',
+    message:
+      'It isn’t saved yet. Save it to a drive or share it, so it’s there if you lose this phone.',
+  },
+  completed: {
+    icon: Check,
+    tone: 'success',
+    title: 'Backup saved',
+    message: 'Restore it at any time, on this phone or a new one.',
+  },
+  unconfirmed: {
+    icon: Share,
+    tone: 'warning',
+    title: 'Check that it arrived',
+    message:
+      'Wayblock can’t tell whether the other app kept the backup. Save the file too, to be sure.',
+  },
+  failed: {
+    icon: TriangleAlert,
+    tone: 'error',
+    title: 'Couldn’t save it there',
+    message: 'The backup isn’t saved yet. Try again, or pick another place.',
+  },
+} as const;
+
+export function WrittenBackup({step: {file}, onClose}: StepProps<'written'>) {
+  const {outcome, isPending, saveFile, shareFile} = useBackupExport(
+    file.filePath,
+  );
+  const {icon, tone, title, message} = OUTCOMES[outcome];
+  return (
+    <>
+      <EmptyState
+        artwork={<IconCircle icon={icon} tone={tone} size={72} />}
+        title={title}
+        message={message}>
+        <Notice
+          icon={FileArchive}
+          tone="neutral"
+          message={`${file.fileName}\n${formatByteCount(file.byteCount)}`}
+        />
+        {file.missingImageCount > 0 && (
+          <Notice
+            icon={ImageOff}
+            tone="warning"
+            message={`Left out ${formatCount(file.missingImageCount, 'screenshot')} whose image is missing.`}
+          />
+        )}
+      </EmptyState>
+      <ScreenFooter>
+        <Row $gap={8}>
+          <Button
+            label="Share"
+            icon={Share}
+            variant="secondary"
+            isFlexible
+            isDisabled={isPending}
+            onPress={shareFile}
+          />
+          {outcome === 'completed' ? (
+            <Button label="Done" icon={Check} isFlexible onPress={onClose} />
+          ) : (
+            <Button
+              label="Save file"
+              icon={Download}
+              isFlexible
+              isLoading={isPending}
+              onPress={saveFile}
+            />
+          )}
+        </Row>
+      </ScreenFooter>
+    </>
+  );
+}
