@@ -1,6 +1,9 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, Ref} from 'react';
 import {StyleSheet} from 'react-native';
-import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 import {BUTTON_HEIGHT, SCREEN_PADDING} from '@/theme/metrics';
@@ -9,10 +12,14 @@ import {BUTTON_HEIGHT, SCREEN_PADDING} from '@/theme/metrics';
 const FOCUSED_FIELD_OFFSET = BUTTON_HEIGHT + 72;
 
 /** The scrolling body of a screen. It keeps the focused field above the keyboard. */
-export function ScreenContent({children}: PropsWithChildren) {
+export function ScreenContent({
+  children,
+  ref,
+}: PropsWithChildren<{ref?: Ref<KeyboardAwareScrollViewRef>}>) {
   const paddingBottom = useBottomPadding();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={FOCUSED_FIELD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, {paddingBottom}]}>

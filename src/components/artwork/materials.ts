@@ -11,5 +11,8 @@ export const MATERIALS: Record<string, readonly [string, string, string]> = {
   t: ['#F0A672', '#D9824A', '#B86636'], // terracotta
   o: ['#4A3870', '#33255A', '#261A45'], // obsidian
   p: ['#C9A0FF', '#A868FF', '#8340E0'], // portal
+  n: ['#C4574E', '#A03D37', '#7E2C29'], // netherrack
+  v: ['#FFB13D', '#F28A1E', '#D46C12'], // lava
+  e: ['#EFEBBB', '#D8D299', '#B8B178'], // end stone
   b: ['#6EA8FF', '#1560E0', '#0F47AB'], // marker
 };

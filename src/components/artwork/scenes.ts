@@ -1,3 +1,5 @@
+import type {Dimension} from '@/models/dimension';
+
 /**
  * Layers from the bottom up. In a layer, spaces separate the rows of a square
  * grid from back to front. Each character is a key of `MATERIALS`, or `.` for air.
@@ -20,6 +22,22 @@ export const MARKER_SCENE: Scene = [
   '...l .... .... ....',
   '...l .... .... ....',
 ];
+
+export const DIMENSION_SCENES: Record<Dimension, Scene> = {
+  overworld: MARKER_SCENE,
+  nether: [
+    'nnnn nnnn nnnn nnnn',
+    'nnnn nnnn nnnv nnvv',
+    'nn.o n... .b.. ....',
+    'n..o .... .... ....',
+  ],
+  end: [
+    'eee. eeee eeee .eee',
+    'eeee eeee eeee eeee',
+    'o..p .... .b.. ....',
+    'o..p .... .... ....',
+  ],
+};
 
 export const THUMBNAIL_SCENES = [
   {tint: '#3FA864', scene: ['ggg ggw gww', 'gg. g.. ...']},

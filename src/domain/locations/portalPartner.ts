@@ -24,6 +24,12 @@ export type PartnerSelection =
 
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
+export function createPartnerSelection(
+  partner: Location | null,
+): PartnerSelection {
+  return partner ? {type: 'existing', location: partner} : {type: 'none'};
+}
+
 /** Returns the converted coordinates of an Overworld or Nether point, limited to the world border. */
 export function getPartnerPoint(point: WorldPoint): WorldPoint {
   const {x, y, z, dimension} = convertThroughPortal(point);

@@ -1,0 +1,9 @@
+import {useAtomValue} from 'jotai';
+
+import {worldsAtom} from '@/atoms/database';
+import type {Edition} from '@/models/world';
+
+export function useEdition(worldId: string): Edition {
+  const worlds = useAtomValue(worldsAtom);
+  return worlds.find(world => world.id === worldId)?.edition ?? 'java';
+}

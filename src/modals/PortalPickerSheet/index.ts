@@ -1,0 +1,1 @@
+export {PortalPickerSheet} from './PortalPickerSheet';

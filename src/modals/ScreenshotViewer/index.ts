@@ -1,0 +1,1 @@
+export {ScreenshotViewer} from './ScreenshotViewer';

@@ -1,0 +1,1 @@
+export {LocationFormScreen} from './LocationFormScreen';
