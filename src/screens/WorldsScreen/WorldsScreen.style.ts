@@ -2,6 +2,7 @@ import styled from 'styled-components/native';
 
 import {Row} from '@/components/Stack';
 import {Touchable} from '@/components/Touchable';
+import {GUIDE_THEMES} from '@/theme/guideThemes';
 import {RADII, SCREEN_PADDING} from '@/theme/metrics';
 import type {ColorName} from '@/theme/themes';
 
@@ -22,4 +23,11 @@ export const CardButton = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 12px;
+`;
+
+export const TripIconCircle = styled.View`
+  margin: 4px 0 4px 4px;
+  padding: 11px;
+  border-radius: 22px;
+  background-color: ${GUIDE_THEMES.overworld.arrowColor};
 `;

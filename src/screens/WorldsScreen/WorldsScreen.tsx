@@ -15,6 +15,7 @@ import {useFocusedAtomValue} from '@/hooks/useFocusedAtomValue';
 import type {World} from '@/models/world';
 import type {ScreenProps} from '@/navigation/ScreenParams';
 
+import {ContinueTripCard} from './components/ContinueTripCard';
 import {NoWorldsState} from './components/NoWorldsState';
 import {WorldActionSheets} from './components/WorldActionSheets';
 import {WorldCard} from './components/WorldCard';
@@ -49,6 +50,7 @@ export function WorldsScreen({navigation}: ScreenProps<'Worlds'>) {
         <NoWorldsState />
       ) : (
         <ScreenContent>
+          <ContinueTripCard />
           {summaries.map(summary => (
             <WorldCard
               key={summary.world.id}

@@ -1,0 +1,78 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import styled from 'styled-components/native';
+
+import {AppText} from '@/components/AppText';
+import {Row} from '@/components/Stack';
+import {formatCount, formatInteger} from '@/domain/format/numbers';
+import type {ActiveGuidance} from '@/domain/guidance/guidance';
+
+/** The number of characters that fit beside the compass at the largest text size. */
+const MAX_COMPACT_DISTANCE_LENGTH = 3;
+
+interface CueReadoutProps {
+  guidance: ActiveGuidance;
+  isCompact: boolean;
+}
+
+/** The turn cue and the distance, or at a portal the instruction to go through it. */
+export function CueReadout({guidance, isCompact}: CueReadoutProps) {
+  const portalStep = guidance.isAtPortal
+    ? guidance.steps[guidance.currentStepIndex]
+    : undefined;
+  const cueText = portalStep?.title ?? guidance.cueText;
+  const distanceText = formatInteger(guidance.legDistance);
+  const isDistanceReduced =
+    isCompact && distanceText.length > MAX_COMPACT_DISTANCE_LENGTH;
+  const isLive = guidance.trackingStatus !== 'off';
+
+  useEffect(() => {
+    // A live cue changes twice a second, so the rate-limited spoken cues replace it.
+    if (!isLive) {
+      AccessibilityInfo.announceForAccessibility(cueText);
+    }
+  }, [cueText, isLive]);
+
+  return (
+    <Container>
+      <AppText
+        role="heading"
+        variant={isCompact ? 'title' : 'largeTitle'}
+        align="center">
+        {cueText}
+      </AppText>
+      {portalStep ? (
+        <AppText variant="secondary" color="secondaryText" align="center">
+          {portalStep.caption}
+        </AppText>
+      ) : (
+        <DistanceRow
+          accessible
+          aria-label={formatCount(guidance.legDistance, 'block')}
+          $wrap>
+          <AppText
+            variant={isDistanceReduced ? 'largeTitle' : 'distance'}
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit>
+            {distanceText}
+          </AppText>
+          <AppText color="secondaryText">
+            {guidance.legDistance === 1 ? 'block' : 'blocks'}
+          </AppText>
+        </DistanceRow>
+      )}
+    </Container>
+  );
+}
+
+const DistanceRow = styled(Row)`
+  column-gap: 6px;
+  align-items: baseline;
+  justify-content: center;
+`;
+
+const Container = styled.View`
+  flex-shrink: 1;
+  min-width: 52%;
+`;

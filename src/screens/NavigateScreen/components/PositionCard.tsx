@@ -1,0 +1,98 @@
+import dayjs from 'dayjs';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {Icon} from '@/components/Icon';
+import {IconCircle} from '@/components/IconCircle';
+import {Column} from '@/components/Stack';
+import {formatCoordinates} from '@/domain/format/numbers';
+import type {Guidance} from '@/domain/guidance/guidance';
+import {formatFacing} from '@/domain/guidance/text/directionText';
+import {DIMENSION_LABELS} from '@/models/dimension';
+
+import * as S from '../NavigateScreen.style';
+import {PositionAge} from './PositionAge';
+import {TrackingBadge} from './TrackingBadge';
+
+interface PositionCardProps {
+  guidance: Guidance;
+  isLowPower: boolean;
+}
+
+function PositionSummary({
+  guidance: {pose, poseUpdatedAt, isPoseStale},
+  isLowPower,
+}: PositionCardProps) {
+  if (pose === null) {
+    return (
+      <Column $fill>
+        <AppText weight="semiBold">No position yet</AppText>
+        <AppText variant="caption" color="secondaryText">
+          The guide starts from where you are
+        </AppText>
+      </Column>
+    );
+  }
+  const facingText =
+    pose.facingDeg === null ? '' : `${formatFacing(pose.facingDeg)} · `;
+  return (
+    <Column $fill>
+      <AppText weight="semiBold" isTabular>
+        {formatCoordinates(pose)}
+      </AppText>
+      <AppText
+        variant="caption"
+        color={isPoseStale ? 'warning' : 'secondaryText'}>
+        {`${DIMENSION_LABELS[pose.dimension]} · ${facingText}`}
+        {isLowPower ? (
+          dayjs(poseUpdatedAt).format(
+            isPoseStale ? 'D MMM, HH:mm' : '[at] HH:mm',
+          )
+        ) : (
+          <PositionAge updatedAt={poseUpdatedAt} />
+        )}
+      </AppText>
+    </Column>
+  );
+}
+
+export function PositionCard({
+  onEdit,
+  onAimCamera,
+  ...summaryProps
+}: PositionCardProps & {onEdit: () => void; onAimCamera: () => void}) {
+  const {trackingStatus, isPoseStale, pose} = summaryProps.guidance;
+  const accessibilityHint = pose
+    ? `You are at ${formatCoordinates(pose)}`
+    : undefined;
+  if (trackingStatus !== 'off') {
+    return (
+      <S.TouchableCard
+        aria-label="Aim camera"
+        accessibilityHint={accessibilityHint}
+        onPress={onAimCamera}>
+        {/* LiveCamera draws its thumbnail over this space. */}
+        <View style={S.CAMERA_THUMBNAIL_SIZE} />
+        <PositionSummary {...summaryProps} />
+        <TrackingBadge status={trackingStatus} />
+      </S.TouchableCard>
+    );
+  }
+  return (
+    <S.TouchableCard
+      aria-label="Edit position"
+      accessibilityHint={accessibilityHint}
+      onPress={onEdit}>
+      {isPoseStale ? (
+        <IconCircle icon={ClockAlert} tone="warning" />
+      ) : (
+        <IconCircle icon={LocateFixed} />
+      )}
+      <PositionSummary {...summaryProps} />
+      <Icon icon={Pencil} size={20} />
+    </S.TouchableCard>
+  );
+}
