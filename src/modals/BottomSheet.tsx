@@ -13,7 +13,10 @@ export interface SheetVisibilityProps {
   onClose: () => void;
 }
 
-type BottomSheetProps = SheetPanelProps & SheetVisibilityProps;
+interface BottomSheetProps extends SheetPanelProps, SheetVisibilityProps {
+  /** False leaves the screen behind the sheet undimmed and interactive. */
+  hasBackdrop?: boolean;
+}
 
 /** Skips updates during the exit animation, so the last visible content slides out. */
 const RetainedPanel = memo<BottomSheetProps>(
@@ -27,7 +30,7 @@ const RetainedPanel = memo<BottomSheetProps>(
  * present another sheet, a picker or the share sheet.
  */
 export function BottomSheet(props: BottomSheetProps) {
-  const {isVisible, onClose} = props;
+  const {isVisible, onClose, hasBackdrop = true} = props;
   // react-native-animatable replaces a duration of 0 with its 1 s default.
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
 
@@ -42,11 +45,12 @@ export function BottomSheet(props: BottomSheetProps) {
     <S.Overlay
       aria-modal={isVisible}
       aria-hidden={!isVisible}
-      pointerEvents={isVisible ? 'auto' : 'none'}>
+      pointerEvents={isVisible ? 'box-none' : 'none'}>
       <Modal
         style={S.modalStyle}
         isVisible={isVisible}
         coverScreen={false}
+        hasBackdrop={hasBackdrop}
         backdropOpacity={0.5}
         animationInTiming={durationMs}
         animationOutTiming={durationMs}

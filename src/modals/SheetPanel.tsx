@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type {PropsWithChildren, ReactNode} from 'react';
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {
   useAnimatedStyle,
@@ -22,6 +22,10 @@ const DISMISS_DRAG_DISTANCE = 80;
 export interface SheetPanelProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  subtitle?: string;
+  /** An icon before the title. */
+  leading?: ReactNode;
+  onLayout?: ViewProps['onLayout'];
   /** Fixed content between the title and the scrolling body. */
   header?: ReactNode;
   /** Fixed actions below the scrolling body. */
@@ -34,6 +38,9 @@ export interface SheetPanelProps extends PropsWithChildren {
 export function SheetPanel({
   title,
   onClose,
+  subtitle,
+  leading,
+  onLayout,
   header,
   footer,
   isFullHeight,
@@ -60,16 +67,23 @@ export function SheetPanel({
     <S.Panel
       role="dialog"
       aria-label={title}
+      onLayout={onLayout}
       $isFullHeight={isFullHeight}
       style={[{marginTop, paddingBottom}, dragStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <S.Handle />
-          <Row $gap={8}>
+          <Row $gap={12}>
+            {leading}
             <Column $fill>
               <AppText role="heading" variant="title" numberOfLines={2}>
                 {title}
               </AppText>
+              {subtitle !== undefined && (
+                <AppText variant="secondary" color="secondaryText">
+                  {subtitle}
+                </AppText>
+              )}
             </Column>
             <IconButton
               icon={X}
