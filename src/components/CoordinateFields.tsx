@@ -29,7 +29,7 @@ interface CoordinateFieldsProps {
   onChange: (texts: CoordinateTexts) => void;
   /** Called by Paste, and when a whole coordinate is pasted into one input. */
   onPaste: (reading: CoordinateReading) => void;
-  onScan: () => void;
+  onScan?: () => void;
   onPickImage?: () => void;
 }
 
@@ -82,7 +82,7 @@ export function CoordinateFields({
         <Spacer />
         <TextButton label="Paste" onPress={pasteClipboard} />
         {onPickImage && <TextButton label="Gallery" onPress={onPickImage} />}
-        <TextButton label="Scan" onPress={onScan} />
+        {onScan && <TextButton label="Scan" onPress={onScan} />}
       </LabelRow>
       <Row $gap={8} $wrap>
         {AXES.map(axis => (

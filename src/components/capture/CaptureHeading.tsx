@@ -1,0 +1,57 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {type PropsWithChildren, useEffect} from 'react';
+import {AccessibilityInfo, ActivityIndicator} from 'react-native';
+import styled, {useTheme} from 'styled-components/native';
+
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
+import type {ColorName} from '@/theme/themes';
+
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+import {Row} from '../Stack';
+
+interface CaptureHeadingProps extends PropsWithChildren {
+  title: string;
+  /** Without an icon, a spinner shows. */
+  icon?: LucideIcon;
+  iconColor?: ColorName;
+}
+
+/** The status in a `CapturePanel`, which screen readers announce. Children trail the title. */
+export function CaptureHeading({
+  title,
+  icon,
+  iconColor,
+  children,
+}: CaptureHeadingProps) {
+  const {colors} = useTheme();
+  const isCompact = useIsCompactScreen();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <Container $gap={4} $wrap>
+      <TitleRow $gap={8}>
+        {icon ? (
+          <Icon icon={icon} color={iconColor} size={isCompact ? 20 : 24} />
+        ) : (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        )}
+        <AppText role="heading" variant={isCompact ? 'headline' : 'title'}>
+          {title}
+        </AppText>
+      </TitleRow>
+      {children}
+    </Container>
+  );
+}
+
+const Container = styled(Row)`
+  justify-content: space-between;
+`;
+
+const TitleRow = styled(Row)`
+  max-width: 100%;
+`;
