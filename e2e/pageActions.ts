@@ -41,3 +41,9 @@ export async function captureScreen(page: Page, name: string) {
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   await page.screenshot({path: `build/screenshots/${variantName}/${name}.png`});
 }
+
+/** Opens the detail of a location from the Locations list. */
+export async function openLocation(page: Page, name: string) {
+  await fillFields(page, {'Search names, tags and notes': name});
+  await pressButtons(page, name);
+}
