@@ -47,3 +47,13 @@ export async function openLocation(page: Page, name: string) {
   await fillFields(page, {'Search names, tags and notes': name});
   await pressButtons(page, name);
 }
+
+/** Captures the screen once `text` is visible. */
+export async function captureState(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+) {
+  await getVisibleText(page, text).waitFor();
+  await captureScreen(page, name);
+}
