@@ -1,0 +1,5 @@
+import {importLocations} from '@/domain/import/importLocations';
+
+import {createChangeAtom} from './commitChanges';
+
+export const importLocationsAtom = createChangeAtom(importLocations);

@@ -1,0 +1,91 @@
+import {
+  type ColumnMapping,
+  IMPORT_FIELDS,
+  type ImportField,
+} from './columnMapping';
+import {getLookupKey} from './values/getLookupKey';
+
+const AXIS_WORDS = [
+  'coord',
+  'coords',
+  'coordinate',
+  'pos',
+  'position',
+  'axis',
+  'value',
+  'block',
+];
+
+function listAxisHeaders(axis: string): string[] {
+  return [axis, ...AXIS_WORDS.flatMap(word => [axis + word, word + axis])];
+}
+
+/** Lookup keys in order of precedence. */
+const HEADER_KEYS: Record<ImportField, string[]> = {
+  name: [
+    'name',
+    'locationname',
+    'placename',
+    'waypointname',
+    'title',
+    'place',
+    'waypoint',
+    'landmark',
+    'poi',
+    'label',
+  ],
+  x: listAxisHeaders('x'),
+  y: [...listAxisHeaders('y'), 'ylevel', 'height', 'elevation', 'altitude'],
+  z: listAxisHeaders('z'),
+  coordinates: [
+    'coordinates',
+    'coordinate',
+    'coords',
+    'coord',
+    'cords',
+    'xyz',
+    'xz',
+    'position',
+    'pos',
+  ],
+  dimension: ['dimension', 'dimensions', 'dim'],
+  biome: ['biome', 'biomes'],
+  category: [
+    'category',
+    'categories',
+    'placetype',
+    'locationtype',
+    'type',
+    'kind',
+  ],
+  tags: ['tags', 'tag', 'labels', 'keywords'],
+  notes: [
+    'notes',
+    'note',
+    'description',
+    'desc',
+    'comments',
+    'comment',
+    'remarks',
+    'details',
+    'info',
+  ],
+};
+
+/** Maps the recognized headers, ignoring case, punctuation and a remark such as "(blocks)". */
+export function matchHeaders(headers: string[]): ColumnMapping {
+  const keys = headers.map(header =>
+    getLookupKey(header.split(/[([]/, 1)[0] || header),
+  );
+  const mapping: ColumnMapping = {};
+  for (const field of IMPORT_FIELDS) {
+    const matchedKey = HEADER_KEYS[field].find(key => keys.includes(key));
+    if (matchedKey !== undefined) {
+      mapping[field] = keys.indexOf(matchedKey);
+    }
+  }
+  if (mapping.x !== undefined || mapping.z !== undefined) {
+    delete mapping.coordinates;
+  }
+  return mapping;
+}
