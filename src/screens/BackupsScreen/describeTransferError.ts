@@ -19,11 +19,20 @@ const FILE_SYSTEM_FAILURES: Record<TransferKind, FailureText> = {
   },
 };
 
+const INVALID_DATA_FAILURE: FailureText = {
+  title: FILE_SYSTEM_FAILURES.write.title,
+  message:
+    'Some saved data is damaged, so the file wouldn’t restore. Back up your worlds one at a time to save the rest.',
+};
+
 export function describeTransferError(
   error: unknown,
   kind: TransferKind,
 ): FailureText {
-  return error instanceof BackupError
-    ? describeBackupFailure(error.failure)
-    : FILE_SYSTEM_FAILURES[kind];
+  if (!(error instanceof BackupError)) {
+    return FILE_SYSTEM_FAILURES[kind];
+  }
+  return kind === 'write' && error.failure.kind !== 'insufficientSpace'
+    ? INVALID_DATA_FAILURE
+    : describeBackupFailure(error.failure);
 }

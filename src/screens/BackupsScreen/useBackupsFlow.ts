@@ -94,7 +94,10 @@ export function useBackupsFlow(params: ScreenParams['Backups']) {
       }
     },
   );
-  useEffect(() => applyParams(params), [params]);
+  useEffect(
+    () => applyParams({worldId: params.worldId, document: params.document}),
+    [params.worldId, params.document],
+  );
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   return {

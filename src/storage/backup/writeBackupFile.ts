@@ -114,6 +114,7 @@ export async function writeBackupFile(
     ...images.map(image => image.byteCount * BASE64_EXPANSION),
   ].reduce((sum, byteCount) => sum + byteCount);
   await requireFreeSpace(fileSystem, expectedByteCount);
+  reportProgress(options, 0);
 
   const time = dayjs(records.createdAt).format('YYYY-MM-DD-HHmmss');
   const fileName = `wayblock-${records.scope}-${time}.json`;
@@ -132,7 +133,7 @@ export async function writeBackupFile(
       },
     );
   } catch (error) {
-    await deleteBackupFiles(fileSystem);
+    await fileSystem.deletePath(filePath);
     throw error;
   }
   return {
