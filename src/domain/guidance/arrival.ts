@@ -1,8 +1,12 @@
 import type {WorldPoint} from '@/models/coordinates';
 
 import {calculateDistance, calculateSegmentDistance} from './distance';
-import {isTrackConfirmed, type MisreadFilter} from './tracking/misreadFilter';
-import {CONFIRMATION_COUNT, getSmoothSamples} from './tracking/track';
+import type {MisreadFilter} from './tracking/misreadFilter';
+import {
+  CONFIRMATION_COUNT,
+  getSmoothSamples,
+  isTrackConfirmed,
+} from './tracking/track';
 import type {TripConfig} from './trip';
 
 /** Over a longer interval, the path between two readings is unknown. */

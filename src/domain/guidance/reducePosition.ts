@@ -2,8 +2,7 @@ import {isArrivalTracked, isWithinRadius} from './arrival';
 import {movePlayer} from './movePlayer';
 import {getNextPortal} from './routeProgress';
 import {describeMissingRoute} from './text/noticeText';
-import {isTrackConfirmed} from './tracking/misreadFilter';
-import type {TimedReading} from './tracking/track';
+import {isTrackConfirmed, type TimedReading} from './tracking/track';
 import {createTracker, trackReading} from './tracking/tracker';
 import {createTransition} from './transition';
 import type {TripState, TripTransition} from './trip';
@@ -108,7 +107,11 @@ export function reduceReading(
   }
   const isFinalLeg =
     state.progress !== null && getNextPortal(state.progress) === null;
-  return isArrivalTracked(tracker.filter, config, isFinalLeg)
-    ? completeTrip(state, update)
+  if (isArrivalTracked(tracker.filter, config, isFinalLeg)) {
+    return completeTrip(state, update);
+  }
+  // Within the radius, the next readings either confirm the arrival or leave the radius.
+  return isWithinRadius(pose, config)
+    ? createTransition(state)
     : announcePosition(state, update);
 }

@@ -2,13 +2,12 @@ import {DEFAULT_Y, type WorldPoint} from '@/models/coordinates';
 import type {Dimension} from '@/models/dimension';
 import type {PortalPair} from '@/models/portalLink';
 
+import {appendReading, fitReading, MAX_SPEED} from './motionModel';
 import {inferDimension, isLinkedPortalJump} from './portalJump';
 import {
-  appendReading,
   CONFIRMATION_COUNT,
-  fitReading,
   getElapsedSeconds,
-  getMaxTravelDistance,
+  isTrackConfirmed,
   type TimedReading,
   type Track,
 } from './track';
@@ -17,27 +16,27 @@ import {
 const PORTAL_CONFIRMATION_COUNT = 2;
 /** A long jump on one axis is the typical misread, so repeating it is weak evidence. */
 const SINGLE_AXIS_CONFIRMATION_COUNT = 10;
-/** An axis that changes by less than this many blocks per second can be ordinary movement. */
-const MIN_AXIS_JUMP_SPEED = 10;
+/** An axis that changes by fewer blocks per second can be ordinary movement. */
+const MIN_AXIS_JUMP_SPEED = 40;
 /** Readings further apart do not describe one continuous motion. */
 export const MAX_READING_GAP_MS = 5000;
 
-export interface MisreadFilter {
-  /** The accepted readings since the last teleport, portal or gap. */
+/** A track and the dimension that it is in. */
+interface Hypothesis {
   track: Track;
   dimension: Dimension;
+}
+
+/** `track` holds the accepted readings since the last teleport, portal or gap. */
+export interface MisreadFilter extends Hypothesis {
   /** Consecutive rejected readings that agree with each other. Enough of them replace `track`. */
-  candidates: Track;
+  candidate: Hypothesis | null;
   /** The last position that is known to be correct. Portal jumps are measured from it. */
   confirmedPoint: WorldPoint | null;
 }
 
-export function isTrackConfirmed(track: Track): boolean {
-  return track.length >= CONFIRMATION_COUNT;
-}
-
 function continuesTrack(
-  {track, candidates, dimension, confirmedPoint}: MisreadFilter,
+  {track, dimension, candidate, confirmedPoint}: MisreadFilter,
   reading: TimedReading,
   portalPairs: PortalPair[],
 ): boolean {
@@ -55,88 +54,93 @@ function continuesTrack(
     isLinkedPortalJump(confirmedPoint, reading, portalPairs);
   // The reachable distance grows with time, and would admit an error that repeats.
   const repeatsCandidate =
-    fitReading(candidates, reading).predictionError < fit.predictionError;
+    candidate !== null &&
+    fitReading(candidate.track, reading).predictionError < fit.predictionError;
   return !isPortalJump && !repeatsCandidate;
 }
 
-/** Returns the number of agreeing readings that prove the jump from `start` to `end`. */
-function getRequiredCount(
-  start: TimedReading,
-  end: TimedReading,
-  isDimensionChange: boolean,
-): number {
-  const seconds = getElapsedSeconds(start, end);
-  const axisDistances = [Math.abs(end.x - start.x), Math.abs(end.z - start.z)];
-  const jumpsOnBothAxes =
-    Math.min(...axisDistances) > MIN_AXIS_JUMP_SPEED * seconds;
-  if (isDimensionChange) {
-    return end.dimension !== null || jumpsOnBothAxes
-      ? PORTAL_CONFIRMATION_COUNT
-      : CONFIRMATION_COUNT;
-  }
-  const impossibleAxisCount = axisDistances.filter(
-    distance => distance > getMaxTravelDistance(seconds),
-  ).length;
-  return impossibleAxisCount === 1
-    ? SINGLE_AXIS_CONFIRMATION_COUNT
-    : CONFIRMATION_COUNT;
-}
-
-function acceptTrack(
-  filter: MisreadFilter,
-  track: Track,
-  dimension: Dimension,
-): MisreadFilter {
-  const last = track.at(-1);
-  const confirmedPoint =
-    last && isTrackConfirmed(track)
-      ? {
-          x: last.x,
-          y: last.y ?? filter.confirmedPoint?.y ?? DEFAULT_Y,
-          z: last.z,
-          dimension,
-        }
-      : filter.confirmedPoint;
-  return {track, dimension, candidates: [], confirmedPoint};
-}
-
-function addCandidate(
+/** Appends reading to the candidate, or starts a new candidate when they disagree. */
+function extendCandidate(
   filter: MisreadFilter,
   reading: TimedReading,
   portalPairs: PortalPair[],
-): MisreadFilter {
-  const agrees = fitReading(filter.candidates, reading).isReachable;
-  const candidates = appendReading(agrees ? filter.candidates : [], reading);
-  const [jumpEnd = reading] = candidates;
+): Hypothesis {
+  const {candidate, confirmedPoint} = filter;
   const dimension =
-    candidates.find(candidate => candidate.dimension)?.dimension ??
-    (filter.confirmedPoint
-      ? inferDimension(filter.confirmedPoint, jumpEnd, portalPairs)
+    reading.dimension ??
+    (confirmedPoint
+      ? inferDimension(confirmedPoint, reading, portalPairs)
       : filter.dimension);
-
-  const jumpStart = filter.track.at(-1);
-  // A track with fewer readings than the candidates started with a misread.
-  const isProven =
-    !jumpStart ||
-    candidates.length > filter.track.length ||
-    candidates.length >=
-      getRequiredCount(jumpStart, jumpEnd, dimension !== filter.dimension);
-  return isProven
-    ? acceptTrack(filter, candidates, dimension)
-    : {...filter, candidates};
+  // A player who moves away from a portal exit stops matching the jump, but stays in its dimension.
+  const hasDimensionEvidence =
+    reading.dimension !== null || dimension !== filter.dimension;
+  const agrees =
+    candidate !== null &&
+    (candidate.dimension === dimension || !hasDimensionEvidence) &&
+    fitReading(candidate.track, reading).isReachable;
+  return agrees
+    ? {...candidate, track: appendReading(candidate.track, reading)}
+    : {dimension, track: appendReading([], reading)};
 }
 
-/** Adds reading to `track` when it is accepted, and to `candidates` when it is not. */
+/** Whether enough readings agree to prove the jump from `accepted` to `candidate`. */
+function isJumpProven(accepted: Hypothesis, candidate: Hypothesis): boolean {
+  const start = accepted.track.at(-1);
+  const [end] = candidate.track;
+  if (!start || !end) {
+    return false;
+  }
+  const axisSpeeds = [end.x - start.x, end.z - start.z].map(
+    delta => Math.abs(delta) / getElapsedSeconds(start, end),
+  );
+  const jumpsOnBothAxes = Math.min(...axisSpeeds) > MIN_AXIS_JUMP_SPEED;
+  const isPortalJump = candidate.dimension !== accepted.dimension;
+  if (isPortalJump && (end.dimension !== null || jumpsOnBothAxes)) {
+    return candidate.track.length >= PORTAL_CONFIRMATION_COUNT;
+  }
+  if (
+    !isPortalJump &&
+    !jumpsOnBothAxes &&
+    Math.max(...axisSpeeds) > MAX_SPEED
+  ) {
+    return candidate.track.length >= SINGLE_AXIS_CONFIRMATION_COUNT;
+  }
+  return isTrackConfirmed(candidate.track);
+}
+
+function acceptHypothesis(
+  filter: MisreadFilter,
+  {track, dimension}: Hypothesis,
+  isProven: boolean,
+): MisreadFilter {
+  const last = track.at(-1);
+  const confirmedPoint =
+    last && isProven
+      ? {x: last.x, y: last.y ?? DEFAULT_Y, z: last.z, dimension}
+      : filter.confirmedPoint;
+  return {track, dimension, candidate: null, confirmedPoint};
+}
+
+/** Adds reading to `track` when it is accepted, and to `candidate` when it is not. */
 export function filterReading(
   filter: MisreadFilter,
   reading: TimedReading,
   portalPairs: PortalPair[],
 ): MisreadFilter {
   const last = filter.track.at(-1);
-  if (!last || !continuesTrack(filter, reading, portalPairs)) {
-    return addCandidate(filter, reading, portalPairs);
+  if (last && continuesTrack(filter, reading, portalPairs)) {
+    const followsGap = reading.timestamp - last.timestamp > MAX_READING_GAP_MS;
+    const track = appendReading(followsGap ? [] : filter.track, reading);
+    return acceptHypothesis(
+      filter,
+      {...filter, track},
+      isTrackConfirmed(track),
+    );
   }
-  const followsGap = reading.timestamp - last.timestamp > MAX_READING_GAP_MS;
-  const track = appendReading(followsGap ? [] : filter.track, reading);
-  return acceptTrack(filter, track, filter.dimension);
+  const candidate = extendCandidate(filter, reading, portalPairs);
+  const isProven = isJumpProven(filter, candidate);
+  // A track that is shorter than the candidate is empty, or started with a misread.
+  return isProven || candidate.track.length > filter.track.length
+    ? acceptHypothesis(filter, candidate, isProven)
+    : {...filter, candidate};
 }

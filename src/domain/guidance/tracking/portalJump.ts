@@ -13,7 +13,9 @@ const MAX_LINKED_OFFSET = 48;
 /** In Nether blocks. The game finds or creates the exit within 16 blocks on each axis. */
 const MAX_SCALED_OFFSET = 24;
 /** A portal explains a jump only when the unexplained offset is small relative to the jump. */
-const MAX_OFFSET_RATIO = 0.5;
+const MAX_OFFSET_RATIO = 0.3;
+/** Nearer the origin, a player often travels to about the converted coordinates without a portal. */
+const MIN_UNOBSERVED_JUMP_DISTANCE = 500;
 
 function isExplainedJump(
   jumpDistance: number,
@@ -55,6 +57,15 @@ function isScaledJump(
     calculateDistance(origin, destination),
     calculateDistance(convertThroughPortal(origin), destination),
     MAX_SCALED_OFFSET * scale,
+  );
+}
+
+/** Whether a jump from origin implies a portal even though the player's path was not observed. */
+export function isPortalJumpUnambiguous(origin: WorldPoint): boolean {
+  return (
+    origin.dimension !== 'end' &&
+    calculateDistance(origin, convertThroughPortal(origin)) >=
+      MIN_UNOBSERVED_JUMP_DISTANCE
   );
 }
 

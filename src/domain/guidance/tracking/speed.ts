@@ -1,10 +1,4 @@
-import {calculateDistance} from '../distance';
-import {
-  findLastSample,
-  getElapsedSeconds,
-  type Sample,
-  type Track,
-} from './track';
+import {findLastSample, calculateSpeed, type Sample, type Track} from './track';
 
 const WINDOW_MS = 2500;
 /** Blocks per second. Sneaking, the slowest gait, is 1.3. */
@@ -15,10 +9,6 @@ const STEADY_TOLERANCE = 0.1;
 const UNSTEADY_TOLERANCE = 0.35;
 /** Smaller changes are rounding noise, which would make the ETA jitter. */
 const UPDATE_TOLERANCE = 0.08;
-
-function calculateSpeed(start: Sample, end: Sample): number {
-  return calculateDistance(start, end) / getElapsedSeconds(start, end);
-}
 
 function findWindowStart(track: Track, end: Sample): Sample | undefined {
   return findLastSample(

@@ -5,6 +5,7 @@ import type {PortalPair} from '@/models/portalLink';
 import {type TrackedFacing, UNKNOWN_FACING, updateFacing} from './facing';
 import {estimateHeight} from './height';
 import {filterReading, type MisreadFilter} from './misreadFilter';
+import {isPortalJumpUnambiguous} from './portalJump';
 import {updateSteadySpeed} from './speed';
 import type {TimedReading} from './track';
 
@@ -14,6 +15,8 @@ export interface Tracker {
   updatedAt: number;
   filter: MisreadFilter;
   facing: TrackedFacing;
+  /** Retained for readings without a Y. */
+  y: number;
   /** Blocks per second. Null while the speed is not steady. */
   steadySpeed: number | null;
 }
@@ -29,10 +32,14 @@ export function createTracker(
     filter: {
       track: [],
       dimension,
-      candidates: [],
-      confirmedPoint: pose?.dimension === dimension ? pose : null,
+      candidate: null,
+      confirmedPoint:
+        pose?.dimension === dimension && isPortalJumpUnambiguous(pose)
+          ? pose
+          : null,
     },
     facing: UNKNOWN_FACING,
+    y: pose?.y ?? DEFAULT_Y,
     steadySpeed: null,
   };
 }
@@ -43,8 +50,7 @@ export function trackReading(
   reading: TimedReading,
   portalPairs: PortalPair[],
 ): {tracker: Tracker; pose: PlayerPose | null} {
-  const newest =
-    tracker.filter.candidates.at(-1) ?? tracker.filter.track.at(-1);
+  const newest = (tracker.filter.candidate ?? tracker.filter).track.at(-1);
   // A frame that is delivered twice is not an independent reading.
   if (newest && reading.timestamp <= newest.timestamp) {
     return {tracker, pose: null};
@@ -63,13 +69,14 @@ export function trackReading(
     last,
   );
   const steadySpeed = updateSteadySpeed(tracker.steadySpeed, track, last);
-  const y = estimateHeight(track) ?? filter.confirmedPoint?.y ?? DEFAULT_Y;
+  const y = estimateHeight(track) ?? tracker.y;
   return {
     tracker: {
       status: 'tracking',
       updatedAt: last.timestamp,
       filter,
       facing,
+      y,
       steadySpeed,
     },
     pose: {x: last.x, y, z: last.z, dimension, facingDeg: facing.yawDeg},

@@ -1,0 +1,100 @@
+import {calculateDistance} from '../distance';
+import {
+  calculateSpeed,
+  getElapsedSeconds,
+  ROUNDING_TOLERANCE,
+  type TimedReading,
+  type Track,
+} from './track';
+
+/** Blocks per second. A boat on blue ice, the fastest vehicle, reaches 73. */
+export const MAX_SPEED = 80;
+/** Blocks per second that a player can gain between two readings. */
+const MAX_SPEED_GAIN = 6;
+/** A first step that is this many blocks per second faster than the second began at a misread. */
+const MAX_INITIAL_SPEED_DROP = 10;
+/** A step of at most this many blocks cannot hide a significant misread. */
+const SHORT_STEP_DISTANCE = 3;
+const PREDICTION_TOLERANCE = 1.75;
+/** Extra tolerance per block travelled, for gradual turns and capture time jitter. */
+const PREDICTION_TOLERANCE_RATIO = 0.15;
+const VELOCITY_SAMPLE_COUNT = 4;
+const MAX_TRACK_LENGTH = 16;
+
+export interface TrackFit {
+  /** Blocks between the reading and the position predicted at constant velocity. */
+  predictionError: number;
+  /** Whether the step is short or as predicted, so that any error in it is small. */
+  isSmooth: boolean;
+  /** Whether the player can have covered the distance by turning or accelerating. */
+  isReachable: boolean;
+}
+
+/** Returns the distance from reading to where the motion from start to end leads. */
+function calculatePredictionError(
+  start: TimedReading,
+  end: TimedReading,
+  reading: TimedReading,
+): number {
+  const timeRatio =
+    getElapsedSeconds(end, reading) / getElapsedSeconds(start, end);
+  return calculateDistance(reading, {
+    x: end.x + (end.x - start.x) * timeRatio,
+    z: end.z + (end.z - start.z) * timeRatio,
+  });
+}
+
+/** Compares reading with the motion at the end of track. */
+export function fitReading(track: Track, reading: TimedReading): TrackFit {
+  const last = track.at(-1);
+  if (!last) {
+    return {predictionError: Infinity, isSmooth: false, isReachable: false};
+  }
+  const distance = calculateDistance(last, reading);
+  const previous = track.at(-2);
+  if (!previous) {
+    const isReachable = calculateSpeed(last, reading) <= MAX_SPEED;
+    return {predictionError: distance, isSmooth: isReachable, isReachable};
+  }
+  // Several steps average out rounding. The last step alone reflects a turn.
+  const first = track.at(-VELOCITY_SAMPLE_COUNT) ?? previous;
+  const predictionError = Math.min(
+    calculatePredictionError(first, last, reading),
+    calculatePredictionError(previous, last, reading),
+  );
+  const speed = Math.max(
+    calculateSpeed(first, last),
+    calculateSpeed(previous, last),
+  );
+  const seconds = getElapsedSeconds(last, reading);
+  const tolerance =
+    PREDICTION_TOLERANCE + speed * seconds * PREDICTION_TOLERANCE_RATIO;
+  return {
+    predictionError,
+    isSmooth: distance <= SHORT_STEP_DISTANCE || predictionError <= tolerance,
+    isReachable:
+      distance <= (speed + MAX_SPEED_GAIN) * seconds + ROUNDING_TOLERANCE,
+  };
+}
+
+/** The second sample of a track joins before a speed is known, so the first step is checked against the next. */
+function startsWithMisread(track: Track, reading: TimedReading): boolean {
+  const [first, second, third] = track;
+  if (!first || !second || third) {
+    return false;
+  }
+  return (
+    calculateSpeed(first, second) - calculateSpeed(second, reading) >
+    MAX_INITIAL_SPEED_DROP
+  );
+}
+
+export function appendReading(track: Track, reading: TimedReading): Track {
+  const last = track.at(-1);
+  if (last && startsWithMisread(track, reading)) {
+    return appendReading([{...last, smoothCount: 1}], reading);
+  }
+  const smoothCount =
+    last && fitReading(track, reading).isSmooth ? last.smoothCount + 1 : 1;
+  return [...track, {...reading, smoothCount}].slice(-MAX_TRACK_LENGTH);
+}
