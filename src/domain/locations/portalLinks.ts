@@ -36,36 +36,44 @@ export function indexPartnerIds(links: PortalLink[]): Map<string, string> {
   return partnerIds;
 }
 
-function markLocationsUpdated(
-  locations: Location[],
-  {overworldLocationId, netherLocationId}: PortalLink,
-  updatedAt: string,
-): Location[] {
-  return locations.map(location =>
-    location.id === overworldLocationId || location.id === netherLocationId
-      ? {...location, updatedAt}
-      : location,
-  );
+function getEndIds(link: PortalLink): string[] {
+  return [link.overworldLocationId, link.netherLocationId];
 }
 
-/** Removes the link of `locationId`, if it has one, and updates `updatedAt` at both ends. */
+/** Replaces the links of `portalIds`, and sets `updatedAt` at both ends of each removed or added link. */
+function replaceLinks(
+  database: Database,
+  portalIds: string[],
+  addedLinks: PortalLink[],
+  updatedAt: string,
+): Database {
+  const removedLinks = database.portalLinks.filter(link =>
+    getEndIds(link).some(id => portalIds.includes(id)),
+  );
+  const updatedIds = new Set(
+    [...removedLinks, ...addedLinks].flatMap(getEndIds),
+  );
+  if (updatedIds.size === 0) {
+    return database;
+  }
+  return {
+    ...database,
+    locations: database.locations.map(location =>
+      updatedIds.has(location.id) ? {...location, updatedAt} : location,
+    ),
+    portalLinks: database.portalLinks
+      .filter(link => !removedLinks.includes(link))
+      .concat(addedLinks),
+  };
+}
+
+/** Returns the same database when `locationId` has no link. */
 export function unlinkPortal(
   database: Database,
   locationId: string,
   {timestamp}: ChangeContext,
 ): Database {
-  const link = database.portalLinks.find(
-    ({overworldLocationId, netherLocationId}) =>
-      overworldLocationId === locationId || netherLocationId === locationId,
-  );
-  if (link === undefined) {
-    return database;
-  }
-  return {
-    ...database,
-    locations: markLocationsUpdated(database.locations, link, timestamp),
-    portalLinks: database.portalLinks.filter(({id}) => id !== link.id),
-  };
+  return replaceLinks(database, [locationId], [], timestamp);
 }
 
 /** Links two stored portals that satisfy `canLinkPortals`, replacing their earlier links. */
@@ -73,23 +81,14 @@ export function linkPortals(
   database: Database,
   first: Location,
   second: Location,
-  context: ChangeContext,
+  {timestamp, createId}: ChangeContext,
 ): Database {
   const {overworld, nether} = orderByDimension(first, second);
   const link: PortalLink = {
-    id: context.createId(),
+    id: createId(),
     worldId: overworld.worldId,
     overworldLocationId: overworld.id,
     netherLocationId: nether.id,
   };
-  const {locations, portalLinks} = unlinkPortal(
-    unlinkPortal(database, overworld.id, context),
-    nether.id,
-    context,
-  );
-  return {
-    ...database,
-    locations: markLocationsUpdated(locations, link, context.timestamp),
-    portalLinks: portalLinks.concat(link),
-  };
+  return replaceLinks(database, getEndIds(link), [link], timestamp);
 }

@@ -1,10 +1,11 @@
 import {match} from 'ts-pattern';
 
+import {appendSuffix} from '@/domain/format/appendSuffix';
 import {convertThroughPortal} from '@/domain/guidance/netherScale';
 import {clampToWorldBorder} from '@/domain/guidance/worldBorder';
 import type {WorldPoint} from '@/models/coordinates';
 import type {ChangeContext, Database, DatabaseChanges} from '@/models/database';
-import {type Dimension, DIMENSION_LABELS} from '@/models/dimension';
+import {DIMENSION_LABELS} from '@/models/dimension';
 import {type Location, MAX_LOCATION_NAME_LENGTH} from '@/models/location';
 
 import {createLocationRecord} from './createLocationRecord';
@@ -22,8 +23,6 @@ import {
 export type PartnerSelection =
   {type: 'none'} | {type: 'new'} | {type: 'existing'; location: Location};
 
-const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
-
 export function createPartnerSelection(
   partner: Location | null,
 ): PartnerSelection {
@@ -36,23 +35,18 @@ export function getPartnerPoint(point: WorldPoint): WorldPoint {
   return {x: clampToWorldBorder(x), y, z: clampToWorldBorder(z), dimension};
 }
 
-function formatPartnerName(portalName: string, dimension: Dimension): string {
-  const suffix = ` (${DIMENSION_LABELS[dimension]})`;
-  const prefix = portalName.slice(0, MAX_LOCATION_NAME_LENGTH - suffix.length);
-  return prefix.replace(TRAILING_HIGH_SURROGATE, '').trimEnd() + suffix;
-}
-
 function linkNewPartner(
   database: Database,
   portal: Location,
   context: ChangeContext,
 ): Database {
   const point = getPartnerPoint(portal);
+  const nameSuffix = ` (${DIMENSION_LABELS[point.dimension]})`;
   const partner = createLocationRecord(
     {
       id: context.createId(),
       worldId: portal.worldId,
-      name: formatPartnerName(portal.name, point.dimension),
+      name: appendSuffix(portal.name, nameSuffix, MAX_LOCATION_NAME_LENGTH),
       ...point,
       biome: null,
       category: 'portal',

@@ -8,7 +8,7 @@ import {useZoomGesture} from './useZoomGesture';
 
 interface ZoomableImageProps {
   uri: string;
-  onSwipe: (step: number) => void;
+  onSwipe?: (step: number) => void;
 }
 
 export function ZoomableImage({uri, onSwipe}: ZoomableImageProps) {

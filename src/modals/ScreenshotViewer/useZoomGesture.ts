@@ -23,7 +23,7 @@ const IDENTITY = {x: 0, y: 0, scale: 1};
  * Pinch, double tap and pan on the UI thread. While not zoomed in, a horizontal
  * swipe calls `onSwipe` with 1 for the next image or -1 for the previous one.
  */
-export function useZoomGesture(onSwipe: (step: number) => void) {
+export function useZoomGesture(onSwipe?: (step: number) => void) {
   const center = useSharedValue({x: 0, y: 0});
   const transform = useSharedValue(IDENTITY);
   const isSwiping = useSharedValue(false);
@@ -69,7 +69,8 @@ export function useZoomGesture(onSwipe: (step: number) => void) {
   });
   const panGesture = usePanGesture({
     averageTouches: true,
-    onActivate: () => isSwiping.set(transform.get().scale === 1),
+    onActivate: () =>
+      isSwiping.set(onSwipe !== undefined && transform.get().scale === 1),
     onUpdate: ({changeX, changeY}) => {
       const {x, y, scale} = transform.get();
       transform.set(
@@ -83,7 +84,7 @@ export function useZoomGesture(onSwipe: (step: number) => void) {
         return;
       }
       const {x} = transform.get();
-      if (Math.abs(x) > MIN_SWIPE_DISTANCE) {
+      if (onSwipe && Math.abs(x) > MIN_SWIPE_DISTANCE) {
         scheduleOnRN(onSwipe, -Math.sign(x));
       }
       transform.set(withTiming(IDENTITY));

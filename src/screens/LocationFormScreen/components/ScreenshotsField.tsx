@@ -9,6 +9,7 @@ import {Icon} from '@/components/Icon';
 import {Section} from '@/components/Section';
 import {Column} from '@/components/Stack';
 import {Touchable} from '@/components/Touchable';
+import {IMAGE_TOO_LARGE_MESSAGE, isImageTooLarge} from '@/models/imageLimits';
 import {
   MAX_SCREENSHOTS_PER_LOCATION,
   type PickedImage,
@@ -51,11 +52,17 @@ export function ScreenshotsField({
 
   async function pickImages() {
     const result = await imagePicker.pickImages(remainingCount);
-    if (result.status === 'picked') {
-      onAdd(result.images);
-    } else if (result.status !== 'cancelled') {
-      showToast({message: PICKER_FAILURE_MESSAGES[result.status]});
+    if (result.status === 'cancelled') {
+      return;
     }
+    if (result.status !== 'picked') {
+      showToast({message: PICKER_FAILURE_MESSAGES[result.status]});
+      return;
+    }
+    if (result.images.some(isImageTooLarge)) {
+      showToast({message: IMAGE_TOO_LARGE_MESSAGE});
+    }
+    onAdd(result.images.filter(image => !isImageTooLarge(image)));
   }
 
   function removeImage(index: number) {
