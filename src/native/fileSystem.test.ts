@@ -34,6 +34,16 @@ test('replaces the destination of a copy', async () => {
   expect(await fileSystem.readBase64(FILE_PATH)).toBe(btoa('new'));
 });
 
+test('moves a file', async () => {
+  await fileSystem.writeBase64(`${FILE_PATH}.partial`, btoa('abc'));
+
+  await fileSystem.moveFile(`${FILE_PATH}.partial`, FILE_PATH);
+
+  expect(await fileSystem.listFileNames(fileSystem.documentDirectory)).toEqual([
+    'file',
+  ]);
+});
+
 test('resolves when deleting a missing path', async () => {
   await expect(fileSystem.deletePath(MISSING_PATH)).resolves.toBeUndefined();
 });

@@ -30,6 +30,7 @@ export const fileSystem: FileSystem = {
     await deletePath(destinationPath);
     await fs.copyFile(sourcePath, destinationPath);
   },
+  moveFile: fs.moveFile,
   deletePath,
   getFileUri: convertPathToUri,
 };

@@ -17,6 +17,7 @@ beforeEach(() => {
 afterEach(() => rmSync(ROOT_DIRECTORY, {recursive: true}));
 
 export const {appendFile, readdir, readFile, stat, writeFile} = fs;
+export const moveFile = fs.rename;
 export const mkdir = jest.fn(async path => mkdirSync(path, {recursive: true}));
 
 export async function exists(path) {
