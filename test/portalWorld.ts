@@ -2,7 +2,6 @@ import type {Database} from '@/models/database';
 
 import {
   buildDatabase,
-  buildLocation,
   buildPortalLink,
   buildPortalPair,
   buildScreenshot,
