@@ -4,8 +4,8 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type {LocationFilter} from '@/domain/locations/filterLocations';
+import type {RouteLeg} from '@/domain/map/routeLeg';
 import type {CoordinateReading} from '@/models/coordinateReading';
-import type {WorldPoint} from '@/models/coordinates';
 import type {PickedImage} from '@/models/screenshot';
 import type {PickedDocument} from '@/services/DocumentPicker';
 
@@ -40,7 +40,7 @@ export type ScreenParams = {
   Map: {
     worldId: string;
     initialFilter?: LocationFilter;
-    routeLegs?: {start: WorldPoint; end: WorldPoint}[];
+    routeLegs?: RouteLeg[];
   };
   Import: {worldId?: string};
   /** `worldId` starts a backup of that world; `document` starts a restore. */

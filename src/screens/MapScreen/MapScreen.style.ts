@@ -1,0 +1,61 @@
+import Animated from 'react-native-reanimated';
+import styled from 'styled-components/native';
+
+import {MIN_TOUCH_SIZE, RADII, SCREEN_PADDING} from '@/theme/metrics';
+
+/** The title row and the filter chips, which cover the top of the map. */
+export const HEADER_HEIGHT = 92;
+
+export const Layer = styled.View`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  overflow: hidden;
+`;
+
+/** Positions controls above the map without intercepting its gestures. */
+const PassThrough = styled.View.attrs({pointerEvents: 'box-none'})``;
+
+export const TopControls = styled(PassThrough)`
+  flex: 1;
+  padding: 12px ${SCREEN_PADDING}px 0;
+  flex-direction: row;
+  align-items: flex-start;
+  justify-content: flex-end;
+  gap: 8px;
+`;
+
+export const BottomControls = styled(PassThrough)`
+  padding: 0 ${SCREEN_PADDING}px;
+  gap: 8px;
+`;
+
+export const FloatingCard = styled.View`
+  border-radius: ${RADII.field}px;
+  background-color: ${({theme}) => theme.colors.surface};
+  box-shadow: 0 2px 8px rgba(0, 0, 0, 0.14);
+`;
+
+export const SummaryCard = styled(FloatingCard)`
+  flex-shrink: 1;
+  margin-right: auto;
+`;
+
+export const PromptCard = styled(FloatingCard)`
+  padding: 0 14px;
+`;
+
+export const ScaleLine = styled(Animated.View)`
+  height: 2px;
+  margin: 1px 0 4px;
+  background-color: ${({theme}) => theme.colors.text};
+`;
+
+export const MarkerTarget = styled.View`
+  position: absolute;
+  width: ${MIN_TOUCH_SIZE}px;
+  height: ${MIN_TOUCH_SIZE}px;
+  margin: ${-MIN_TOUCH_SIZE / 2}px;
+`;

@@ -1,0 +1,61 @@
+import {GestureDetector} from 'react-native-gesture-handler';
+
+import {type Cluster, clusterLocations} from '@/domain/map/clusterLocations';
+import {findNearestPoint} from '@/domain/map/findNearestPoint';
+import {getPointsPerBlock} from '@/domain/map/viewport';
+import type {HorizontalPoint} from '@/models/coordinates';
+
+import {AccessibleMarkers} from './AccessibleMarkers';
+import {MapCanvas} from './MapCanvas';
+import type {MapContent} from '../drawing/buildScene';
+import * as S from '../MapScreen.style';
+import type {MapCamera} from '../useMapCamera';
+import {useMapGestures} from '../useMapGestures';
+
+/** In points from the center of a marker. */
+const TAP_RADIUS = 32;
+
+interface MapSurfaceProps {
+  content: MapContent;
+  camera: MapCamera;
+  visibleClusters: Cluster[];
+  /** Receives null for a tap beside every marker. */
+  onPress: (cluster: Cluster | null) => void;
+  onLongPress: (point: HorizontalPoint) => void;
+}
+
+/** The canvas with its touch and screen reader input. */
+export function MapSurface({
+  content,
+  camera,
+  visibleClusters,
+  onPress,
+  onLongPress,
+}: MapSurfaceProps) {
+  // visibleClusters is out of date for a tap that lands during a movement.
+  function handleTap(point: HorizontalPoint) {
+    const viewport = camera.viewport.get();
+    const clusters = clusterLocations(content.locations, viewport);
+    const maxDistance = TAP_RADIUS / getPointsPerBlock(viewport);
+    onPress(findNearestPoint(clusters, point, maxDistance));
+  }
+
+  const gesture = useMapGestures(camera, {onTap: handleTap, onLongPress});
+  return (
+    <S.Layer
+      testID="map"
+      onLayout={event => camera.setSize(event.nativeEvent.layout)}>
+      <GestureDetector gesture={gesture}>
+        <S.Layer collapsable={false}>
+          <MapCanvas content={content} camera={camera} />
+          <AccessibleMarkers
+            clusters={visibleClusters}
+            viewport={camera.restingViewport}
+            player={content.player}
+            onActivate={onPress}
+          />
+        </S.Layer>
+      </GestureDetector>
+    </S.Layer>
+  );
+}
