@@ -2,8 +2,9 @@ import {useMemo, useState} from 'react';
 
 import {AppText} from '@/components/AppText';
 import {SearchField} from '@/components/SearchField';
+import {filterByText} from '@/domain/format/filterByText';
 import {formatInteger} from '@/domain/format/numbers';
-import {searchTags} from '@/domain/locations/searchTags';
+import {sortTags} from '@/domain/locations/sortTags';
 import type {Tag} from '@/models/tag';
 
 import {type MultiSelectProps, MultiSelectSheet} from './MultiSelectSheet';
@@ -29,7 +30,10 @@ export function TagFilterSheet({
   ...selectProps
 }: MultiSelectProps<string> & {tags: Tag[]}) {
   const [query, setQuery] = useState('');
-  const matchingTags = useMemo(() => searchTags(tags, query), [tags, query]);
+  const matchingTags = useMemo(
+    () => sortTags(filterByText(tags, query, tag => tag.label)),
+    [tags, query],
+  );
   const isSearchable = tags.length >= MIN_SEARCHABLE_TAG_COUNT || query !== '';
   const footnote = getFootnote(tags.length, matchingTags.length);
   return (
