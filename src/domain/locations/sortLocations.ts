@@ -1,5 +1,3 @@
-import {match} from 'ts-pattern';
-
 import {foldText} from '@/domain/format/foldText';
 import type {DistanceCalculator} from '@/domain/guidance/createDistanceCalculator';
 import type {Location} from '@/models/location';
@@ -14,23 +12,25 @@ export const SORT_ORDER_LABELS: Record<SortOrder, string> = {
   nearest: 'Nearest',
 };
 
-type SortKey = string | number;
-
-function compareKeys(first: SortKey, second: SortKey): number {
-  if (first < second) {
-    return -1;
-  }
-  return first === second ? 0 : 1;
+interface SortEntry {
+  location: Location;
+  key: string | number;
+  /** A location that was never used counts from its creation, so a new one is listed first. */
+  lastActivityMs: number;
 }
 
-/** A location that was never used counts from its creation, so a new one is listed first. */
-function compareByRecency(first: Location, second: Location): number {
-  return (
-    compareKeys(
-      second.lastUsedAt ?? second.createdAt,
-      first.lastUsedAt ?? first.createdAt,
-    ) || compareKeys(second.createdAt, first.createdAt)
-  );
+/** Orders by ascending key, then from the most recent. */
+function compareEntries(first: SortEntry, second: SortEntry): number {
+  if (first.key !== second.key) {
+    return first.key < second.key ? -1 : 1;
+  }
+  if (first.lastActivityMs !== second.lastActivityMs) {
+    return second.lastActivityMs - first.lastActivityMs;
+  }
+  if (first.location.createdAt === second.location.createdAt) {
+    return 0;
+  }
+  return first.location.createdAt > second.location.createdAt ? -1 : 1;
 }
 
 /** Prefixes each number with its digit count, so that "Base 2" precedes "Base 10". */
@@ -41,36 +41,27 @@ function createNameKey({name}: Location): string {
   );
 }
 
-/** Sorts by ascending key, then by recency. Calls createKey once per location. */
-function sortByKey(
-  locations: Location[],
-  createKey: (location: Location) => SortKey,
-): Location[] {
-  return locations
-    .map(location => ({location, key: createKey(location)}))
-    .sort(
-      (first, second) =>
-        compareKeys(first.key, second.key) ||
-        compareByRecency(first.location, second.location),
-    )
-    .map(entry => entry.location);
-}
-
 /** Returns a sorted copy. `nearest` lists the locations without a distance last. */
 export function sortLocations(
   locations: Location[],
   sortOrder: SortOrder,
-  calculateDistance: DistanceCalculator | null = null,
+  calculateDistance: DistanceCalculator | null,
 ): Location[] {
-  return match(sortOrder)
-    .with('recent', () => locations.slice().sort(compareByRecency))
-    .with('name', () => sortByKey(locations, createNameKey))
-    .with('mostUsed', () => sortByKey(locations, ({useCount}) => -useCount))
-    .with('nearest', () =>
-      sortByKey(
-        locations,
-        location => calculateDistance?.(location)?.distance ?? Infinity,
-      ),
-    )
-    .exhaustive();
+  const keyFactories: Record<
+    SortOrder,
+    (location: Location) => SortEntry['key']
+  > = {
+    recent: () => 0,
+    name: createNameKey,
+    mostUsed: location => -location.useCount,
+    nearest: location => calculateDistance?.(location)?.distance ?? Infinity,
+  };
+  return locations
+    .map(location => ({
+      location,
+      key: keyFactories[sortOrder](location),
+      lastActivityMs: Date.parse(location.lastUsedAt ?? location.createdAt),
+    }))
+    .sort(compareEntries)
+    .map(entry => entry.location);
 }

@@ -1,4 +1,4 @@
-import styled, {css} from 'styled-components/native';
+import styled from 'styled-components/native';
 
 import {Touchable} from '@/components/Touchable';
 import {BUTTON_HEIGHT, RADII, SCREEN_PADDING} from '@/theme/metrics';
@@ -10,26 +10,8 @@ export const SearchContainer = styled.View`
   padding: 0 ${SCREEN_PADDING}px 8px;
 `;
 
-export const PositionContainer = styled.View`
+export const ListHeader = styled.View`
   padding: 8px 0 12px;
-`;
-
-const topCorners = css`
-  border-top-left-radius: ${RADII.card}px;
-  border-top-right-radius: ${RADII.card}px;
-`;
-
-const bottomCorners = css`
-  border-bottom-left-radius: ${RADII.card}px;
-  border-bottom-right-radius: ${RADII.card}px;
-`;
-
-/** Rounds the first and last row, so that the rows appear as one card. */
-export const RowFrame = styled.View<{$isFirst: boolean; $isLast: boolean}>`
-  overflow: hidden;
-  background-color: ${({theme}) => theme.colors.surface};
-  ${({$isFirst}) => $isFirst && topCorners}
-  ${({$isLast}) => $isLast && bottomCorners}
 `;
 
 export const RowContent = styled.View`

@@ -3,6 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import {useState} from 'react';
 
 import {IconButton} from '@/components/IconButton';
+import {PositionBanner} from '@/components/PositionBanner';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {usePlayerPosition} from '@/hooks/usePlayerPosition';
@@ -16,7 +17,6 @@ import {ListControls} from './components/ListControls';
 import {LocationList} from './components/LocationList';
 import {LocationsMenuSheet} from './components/LocationsMenuSheet';
 import {NoLocationsState} from './components/NoLocationsState';
-import {PositionBanner} from './components/PositionBanner';
 import {SortSheet} from './components/SortSheet';
 import {useLocationList} from './useLocationList';
 import {useWorldName} from './useWorldName';

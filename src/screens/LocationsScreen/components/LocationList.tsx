@@ -7,6 +7,7 @@ import {BUTTON_HEIGHT, SCREEN_PADDING} from '@/theme/metrics';
 
 import {LocationRow} from './LocationRow';
 import {NoMatchState} from './NoMatchState';
+import * as S from '../LocationsScreen.style';
 import type {LocationListState} from '../useLocationList';
 
 /** By default FlashList follows the first visible row when the order changes. */
@@ -45,7 +46,11 @@ export function LocationList({list, header}: LocationListProps) {
           onSwipedIdChange={setSwipedId}
         />
       )}
-      ListHeaderComponent={matchingLocations.length > 0 ? header : null}
+      ListHeaderComponent={
+        matchingLocations.length > 0 ? (
+          <S.ListHeader>{header}</S.ListHeader>
+        ) : null
+      }
       ListEmptyComponent={<NoMatchState list={list} />}
       contentContainerStyle={{paddingHorizontal: SCREEN_PADDING, paddingBottom}}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {memo} from 'react';
 
 import {deleteLocationAtom} from '@/atoms/deleteLocation';
-import {Divider} from '@/components/Card';
+import {CardSegment, Divider} from '@/components/Card';
 import {LocationSummary} from '@/components/LocationSummary';
 import {Touchable} from '@/components/Touchable';
 import {formatLocationDistance} from '@/domain/format/formatLocationDistance';
@@ -69,7 +69,7 @@ export const LocationRow = memo(
     ];
 
     return (
-      <S.RowFrame $isFirst={isFirst} $isLast={isLast}>
+      <CardSegment $isFirst={isFirst} $isLast={isLast}>
         <SwipeableRow itemId={location.id} actions={actions} {...swipeProps}>
           <S.RowContent>
             {!isFirst && <Divider />}
@@ -88,7 +88,7 @@ export const LocationRow = memo(
             </Touchable>
           </S.RowContent>
         </SwipeableRow>
-      </S.RowFrame>
+      </CardSegment>
     );
   },
 );
