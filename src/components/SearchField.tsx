@@ -15,6 +15,8 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   onSubmitEditing?: () => void;
+  onFocus?: () => void;
+  onBlur?: () => void;
   maxLength?: number;
 }
 

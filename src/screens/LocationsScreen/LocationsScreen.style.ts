@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 
 import {Touchable} from '@/components/Touchable';
-import {BUTTON_HEIGHT, RADII, SCREEN_PADDING} from '@/theme/metrics';
+import {BUTTON_HEIGHT, SCREEN_PADDING} from '@/theme/metrics';
 import type {ColorName} from '@/theme/themes';
 
 const SWIPE_ACTION_WIDTH = 80;

@@ -25,8 +25,10 @@ export function useLocationList(
   const [sortOrder, setSortOrder] = useState<SortOrder>('recent');
   const filterControls = useLocationFilter(tags, EMPTY_FILTER);
   const [query, setQuery] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const deferredQuery = useDeferredValue(query);
-  const isSearching = deferredQuery !== '';
+  // The index is built while the keyboard opens: after the list appears, before the first keystroke.
+  const isSearching = isSearchFocused || deferredQuery !== '';
 
   const sortedLocations = useMemo(
     () => sortLocations(locations, sortOrder, calculateDistance),
@@ -59,6 +61,7 @@ export function useLocationList(
     setSortOrder,
     query,
     setQuery,
+    setIsSearchFocused,
     filterControls,
   };
 }

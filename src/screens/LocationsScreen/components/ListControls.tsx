@@ -25,6 +25,8 @@ export function ListControls({list, onSortPress}: ListControlsProps) {
           placeholder="Search names, tags and notes"
           value={list.query}
           onChangeText={list.setQuery}
+          onFocus={() => list.setIsSearchFocused(true)}
+          onBlur={() => list.setIsSearchFocused(false)}
         />
       </S.SearchContainer>
       <FilterChips {...filterControls}>
