@@ -14,7 +14,7 @@ const MAX_SCAN_INTERVAL_MS = 90_000;
  * else the direction of a short walk from `previous`, else null.
  */
 export function deriveScanFacing(
-  previous: Omit<PlayerPosition, 'worldId'> | null,
+  previous: PlayerPosition | null,
   scanned: PlayerPose,
   scannedAt: number,
 ): number | null {

@@ -91,7 +91,7 @@ test('shows no time for a completed step', () => {
 
 test('says where to build a portal when none is linked', () => {
   expect(
-    createTripReplay({target: FORTRESS}).getActiveGuidance().noLinkWarning,
+    createTripReplay({target: FORTRESS}).getActiveGuidance().steps[1].warning,
   ).toBe('No linked portal; build one at 768 −320');
 });
 

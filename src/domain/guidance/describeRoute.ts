@@ -6,7 +6,6 @@ import type {GuidanceStep, RouteGuidance, RouteOption} from './guidance';
 import {isRouteAligned} from './planRoutes';
 import type {Route, RouteStep} from './route';
 import {
-  getNextPortal,
   getRemainingSteps,
   isAtPortal,
   type RouteProgress,
@@ -143,7 +142,6 @@ export function describeRoute(
     measureRoute(alternative, 0, player),
   );
   const saving = calculateNetherSaving([current, ...alternatives]);
-  const portal = getNextPortal(progress);
   const hasReachedPortal = isAtPortal(progress, player);
   const currentStepIndex = leg.stepIndex + (hasReachedPortal ? 1 : 0);
   return {
@@ -153,8 +151,6 @@ export function describeRoute(
     currentStepIndex,
     progressText: formatProgress(route, currentStepIndex, saving / speed),
     isAtPortal: hasReachedPortal,
-    noLinkWarning:
-      portal?.linkStatus === 'unlinked' ? formatPortalWarning(portal) : null,
     routeOptions: describeOptions(current, alternatives, speed),
   };
 }

@@ -57,7 +57,6 @@ function describeLeg(
     ...orientation,
     arrowDeg,
     legDistance,
-    heightDifference,
     heightText: formatHeightDifference(heightDifference),
     facingToHoldText: config.edition === 'java' ? formatYaw(yawDeg) : null,
     directionName: formatDirectionName(yawDeg),
@@ -69,7 +68,7 @@ function describeArrival(pose: PlayerPose, target: Waypoint): GuidanceDetail {
   const distance = Math.round(calculateDistance(pose, target));
   const heightDifference = target.y - pose.y;
   const message = formatArrivalMessage(target.name, distance, heightDifference);
-  return {kind: 'arrived', distance, heightDifference, message};
+  return {kind: 'arrived', message};
 }
 
 function getGuidanceDetail(state: TripState): GuidanceDetail {

@@ -42,8 +42,6 @@ export interface LegGuidance {
   facingHint: string | null;
   /** Whole blocks. */
   legDistance: number;
-  /** Positive when the end of the leg is above the player. */
-  heightDifference: number;
   /** "↓ 3" or "Level" */
   heightText: string;
   /** The yaw as F3 shows it: "161.9". Null in Bedrock worlds. */
@@ -64,8 +62,6 @@ export interface RouteGuidance {
   /** "Step 1 of 5 · the Nether saves 11:28" */
   progressText: string;
   isAtPortal: boolean;
-  /** "No linked portal; build one at 768 −320" */
-  noLinkWarning: string | null;
   /** Fastest first, at most three. Empty when there is no alternative. */
   routeOptions: RouteOption[];
 }
@@ -81,8 +77,6 @@ export type GuidanceDetail =
   | GuidanceNotice
   | {
       kind: 'arrived';
-      distance: number;
-      heightDifference: number;
       /** "Home is 5 blocks away, on your level" */
       message: string;
     }

@@ -1,5 +1,5 @@
 import {isAtPortal} from './routeProgress';
-import {MAX_READING_GAP_MS} from './tracking/misreadFilter';
+import {MAX_READING_GAP_MS} from './tracking/track';
 import type {Tracker} from './tracking/tracker';
 import {createTransition} from './transition';
 import type {TripState, TripTransition} from './trip';

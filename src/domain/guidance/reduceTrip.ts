@@ -1,10 +1,8 @@
 import {match} from 'ts-pattern';
 
 import type {Dimension} from '@/models/dimension';
-import type {PlayerPose} from '@/models/playerPosition';
 
 import {isWithinRadius} from './arrival';
-import {deriveScanFacing} from './deriveScanFacing';
 import {movePlayer} from './movePlayer';
 import {
   announcePosition,
@@ -33,22 +31,6 @@ function announceInstruction(
     return createTransition(state);
   }
   return announcePosition(state, {pose, source: 'manual', timestamp});
-}
-
-function reduceScan(
-  state: TripState,
-  scanned: PlayerPose,
-  timestamp: number,
-): TripTransition {
-  const previous = state.pose && {
-    ...state.pose,
-    updatedAt: new Date(state.poseUpdatedAt).toISOString(),
-  };
-  const pose = {
-    ...scanned,
-    facingDeg: deriveScanFacing(previous, scanned, timestamp),
-  };
-  return reducePosition(state, {pose, source: 'scan', timestamp});
 }
 
 function crossPortal(state: TripState, timestamp: number): TripTransition {
@@ -101,9 +83,6 @@ export function reduceTrip(state: TripState, event: TripEvent): TripTransition {
     )
     .with({type: 'tick'}, () => reduceTick(state, timestamp))
     .with({type: 'opened'}, () => announceInstruction(state, timestamp))
-    .with({type: 'position-set', source: 'scan'}, ({pose}) =>
-      reduceScan(state, pose, timestamp),
-    )
     .with({type: 'position-set'}, ({pose, source}) =>
       reducePosition(state, {pose, source, timestamp}),
     )

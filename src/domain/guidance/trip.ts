@@ -37,7 +37,8 @@ export interface TripState {
   hasArrived: boolean;
 }
 
-export type PositionSource = 'manual' | 'nudge' | 'scan';
+/** `manual` is a typed or scanned position. Nudges come in series, so most are not spoken. */
+export type PositionSource = 'manual' | 'nudge';
 
 export type TripAction =
   /** The screen opened. Speaks the first instruction if the stored position is recent. */

@@ -76,3 +76,10 @@ test('expires a derived facing after a portal', () => {
     facingDeg: null,
   });
 });
+
+test('follows a turn in one reading at elytra speed', () => {
+  const replay = createLiveReplay();
+  replay.emitMovement({speed: 30});
+  replay.emitMovement({yawDeg: 90, speed: 30, frameCount: 1});
+  expect(replay.state.pose?.facingDeg).toBe(90);
+});

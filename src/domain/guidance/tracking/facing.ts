@@ -2,6 +2,7 @@ import {calculateBearing} from '../angles';
 import {MIN_FACING_BASELINE} from '../deriveScanFacing';
 import {calculateDistance} from '../distance';
 import {
+  calculateSpeed,
   findLastSample,
   getSmoothSamples,
   ROUNDING_TOLERANCE,
@@ -13,8 +14,8 @@ import {
 const REPORTED_FACING_TIMEOUT_MS = 2000;
 /** After standing still this long, the player may have turned without moving. */
 const STANDSTILL_TIMEOUT_MS = 3000;
-/** Over this many blocks, a misread that passed the filter changes the direction only slightly. */
-const LONG_FACING_BASELINE = 24;
+/** Blocks per second. At this speed one step is long compared with a misread that passed the filter. */
+const SINGLE_STEP_SPEED = 20;
 
 export interface TrackedFacing {
   yawDeg: number | null;
@@ -39,15 +40,14 @@ function isStandingStill(track: Track, last: Sample): boolean {
 
 /** Returns the direction of the most recent movement, or null when it is too short to measure. */
 function measureMovementYaw(track: Track, last: Sample): number | null {
-  const start =
-    findLastSample(
-      getSmoothSamples(track),
-      sample => calculateDistance(sample, last) >= MIN_FACING_BASELINE,
-    ) ??
-    findLastSample(
-      track,
-      sample => calculateDistance(sample, last) >= LONG_FACING_BASELINE,
-    );
+  const previous = track.at(-2);
+  if (previous && calculateSpeed(previous, last) >= SINGLE_STEP_SPEED) {
+    return calculateBearing(previous, last);
+  }
+  const start = findLastSample(
+    getSmoothSamples(track),
+    sample => calculateDistance(sample, last) >= MIN_FACING_BASELINE,
+  );
   return start ? calculateBearing(start, last) : null;
 }
 

@@ -2,10 +2,14 @@ import {DEFAULT_Y, type WorldPoint} from '@/models/coordinates';
 import type {Dimension} from '@/models/dimension';
 import type {PortalPair} from '@/models/portalLink';
 
-import {appendReading, fitReading, MAX_SPEED} from './motionModel';
+import {
+  appendReading,
+  fitReading,
+  isAcceleration,
+  MAX_SPEED,
+} from './motionModel';
 import {inferDimension, isLinkedPortalJump} from './portalJump';
 import {
-  CONFIRMATION_COUNT,
   getElapsedSeconds,
   isTrackConfirmed,
   type TimedReading,
@@ -18,8 +22,6 @@ const PORTAL_CONFIRMATION_COUNT = 2;
 const SINGLE_AXIS_CONFIRMATION_COUNT = 10;
 /** An axis that changes by fewer blocks per second can be ordinary movement. */
 const MIN_AXIS_JUMP_SPEED = 40;
-/** Readings further apart do not describe one continuous motion. */
-export const MAX_READING_GAP_MS = 5000;
 
 /** A track and the dimension that it is in. */
 interface Hypothesis {
@@ -121,23 +123,30 @@ function acceptHypothesis(
   return {track, dimension, candidate: null, confirmedPoint};
 }
 
+function acceptReadings(
+  filter: MisreadFilter,
+  readings: TimedReading[],
+): MisreadFilter {
+  const track = readings.reduce(appendReading, filter.track);
+  return acceptHypothesis(filter, {...filter, track}, isTrackConfirmed(track));
+}
+
 /** Adds reading to `track` when it is accepted, and to `candidate` when it is not. */
 export function filterReading(
   filter: MisreadFilter,
   reading: TimedReading,
   portalPairs: PortalPair[],
 ): MisreadFilter {
-  const last = filter.track.at(-1);
-  if (last && continuesTrack(filter, reading, portalPairs)) {
-    const followsGap = reading.timestamp - last.timestamp > MAX_READING_GAP_MS;
-    const track = appendReading(followsGap ? [] : filter.track, reading);
-    return acceptHypothesis(
-      filter,
-      {...filter, track},
-      isTrackConfirmed(track),
-    );
+  if (continuesTrack(filter, reading, portalPairs)) {
+    return acceptReadings(filter, [reading]);
   }
   const candidate = extendCandidate(filter, reading, portalPairs);
+  if (
+    candidate.dimension === filter.dimension &&
+    isAcceleration(filter.track, candidate.track)
+  ) {
+    return acceptReadings(filter, candidate.track);
+  }
   const isProven = isJumpProven(filter, candidate);
   // A track that is shorter than the candidate is empty, or started with a misread.
   return isProven || candidate.track.length > filter.track.length

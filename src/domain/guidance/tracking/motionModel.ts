@@ -1,7 +1,9 @@
+import {calculateBearing, calculateRelativeTurn} from '../angles';
 import {calculateDistance} from '../distance';
 import {
   calculateSpeed,
   getElapsedSeconds,
+  MAX_READING_GAP_MS,
   ROUNDING_TOLERANCE,
   type TimedReading,
   type Track,
@@ -18,6 +20,7 @@ const SHORT_STEP_DISTANCE = 3;
 const PREDICTION_TOLERANCE = 1.75;
 /** Extra tolerance per block travelled, for gradual turns and capture time jitter. */
 const PREDICTION_TOLERANCE_RATIO = 0.15;
+const MAX_ACCELERATION_TURN_DEG = 45;
 const VELOCITY_SAMPLE_COUNT = 4;
 const MAX_TRACK_LENGTH = 16;
 
@@ -44,6 +47,37 @@ function calculatePredictionError(
   });
 }
 
+/** Returns the speed of the fastest step. A step across a sharp turn understates the speed. */
+function calculatePeakSpeed(samples: Track): number {
+  const speeds = samples.map((sample, index) => {
+    const previous = samples[index - 1];
+    return previous ? calculateSpeed(previous, sample) : 0;
+  });
+  return Math.max(...speeds);
+}
+
+/**
+ * Whether continuation moves away from the end of track fast enough to explain
+ * the distance between them. A misread shifts the position but not the speed.
+ */
+export function isAcceleration(track: Track, continuation: Track): boolean {
+  const start = track.at(-1);
+  const [first, second] = continuation;
+  if (!start || !first || !second) {
+    return false;
+  }
+  const turnDeg = calculateRelativeTurn(
+    calculateBearing(first, second),
+    calculateBearing(start, first),
+  );
+  return (
+    Math.abs(turnDeg) <= MAX_ACCELERATION_TURN_DEG &&
+    calculateDistance(start, first) <=
+      calculateSpeed(first, second) * getElapsedSeconds(start, first) +
+        ROUNDING_TOLERANCE
+  );
+}
+
 /** Compares reading with the motion at the end of track. */
 export function fitReading(track: Track, reading: TimedReading): TrackFit {
   const last = track.at(-1);
@@ -62,10 +96,7 @@ export function fitReading(track: Track, reading: TimedReading): TrackFit {
     calculatePredictionError(first, last, reading),
     calculatePredictionError(previous, last, reading),
   );
-  const speed = Math.max(
-    calculateSpeed(first, last),
-    calculateSpeed(previous, last),
-  );
+  const speed = calculatePeakSpeed(track.slice(-VELOCITY_SAMPLE_COUNT));
   const seconds = getElapsedSeconds(last, reading);
   const tolerance =
     PREDICTION_TOLERANCE + speed * seconds * PREDICTION_TOLERANCE_RATIO;
@@ -91,10 +122,14 @@ function startsWithMisread(track: Track, reading: TimedReading): boolean {
 
 export function appendReading(track: Track, reading: TimedReading): Track {
   const last = track.at(-1);
-  if (last && startsWithMisread(track, reading)) {
-    return appendReading([{...last, smoothCount: 1}], reading);
+  if (!last || reading.timestamp - last.timestamp > MAX_READING_GAP_MS) {
+    return [{...reading, smoothCount: 1}];
   }
-  const smoothCount =
-    last && fitReading(track, reading).isSmooth ? last.smoothCount + 1 : 1;
+  if (startsWithMisread(track, reading)) {
+    return appendReading(appendReading([], last), reading);
+  }
+  const smoothCount = fitReading(track, reading).isSmooth
+    ? last.smoothCount + 1
+    : 1;
   return [...track, {...reading, smoothCount}].slice(-MAX_TRACK_LENGTH);
 }

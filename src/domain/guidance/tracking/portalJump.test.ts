@@ -72,3 +72,11 @@ test('does not take the correction of a wrong first reading for a portal', () =>
   replay.emitReadings({x: 40}, 4);
   expect(replay.state.pose).toMatchObject({x: 40, dimension: 'overworld'});
 });
+
+test('does not infer a portal from a stored position near the origin', () => {
+  const replay = createLiveReplay({
+    position: buildPlayerPosition({x: 160, z: 80}),
+  });
+  replay.emitReadings({x: 20, z: 10}, 4);
+  expect(replay.state.pose?.dimension).toBe('overworld');
+});

@@ -6,6 +6,8 @@ import {calculateDistance} from '../distance';
 export const CONFIRMATION_COUNT = 4;
 /** The distance between two whole-block positions is off by up to this many blocks. */
 export const ROUNDING_TOLERANCE = 1.5;
+/** Readings further apart do not describe one continuous motion. */
+export const MAX_READING_GAP_MS = 5000;
 
 export interface TimedReading extends CoordinateReading {
   timestamp: number;

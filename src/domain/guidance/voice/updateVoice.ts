@@ -83,7 +83,7 @@ function selectCue(voice: VoiceState, context: VoiceContext): Cue | null {
   if (voice.destinationId !== destination.id) {
     return createLegCue(voice, context);
   }
-  if (source === 'manual' || source === 'scan') {
+  if (source === 'manual') {
     return createInstruction(context);
   }
   if (source === 'live' && voice.isLossAnnounced) {
