@@ -11,6 +11,7 @@ import {ScreenHeader} from '@/components/ScreenHeader';
 import type {TripState} from '@/domain/guidance/trip';
 import {useCaptureRecognition} from '@/hooks/useCaptureRecognition';
 import {useIsCameraActive} from '@/hooks/useIsCameraActive';
+import {useWakeLock} from '@/hooks/useWakeLock';
 import type {CoordinateReading} from '@/models/coordinateReading';
 import type {Dimension} from '@/models/dimension';
 import {useServices} from '@/services/ServicesContext';
@@ -18,7 +19,6 @@ import {useServices} from '@/services/ServicesContext';
 import {AimingPanel, type AimingResult} from './AimingPanel';
 import {ShrinkingPreview} from './ShrinkingPreview';
 import type {DispatchTripAction} from '../../hooks/useTrip';
-import {useWakeLock} from '../../hooks/useWakeLock';
 
 const CAPTURE_INTERVAL_MS = 500;
 const LOW_POWER_CAPTURE_INTERVAL_MS = 1000;
