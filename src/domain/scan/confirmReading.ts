@@ -1,33 +1,44 @@
 import type {CoordinateReading} from '@/models/coordinateReading';
 
-/** A recognizer can repeat one misread in three consecutive frames. */
-export const MIN_AGREEING_READING_COUNT = 4;
-/** Makes the agreeing readings a two-thirds majority. */
-export const READING_WINDOW_SIZE = 6;
+/** A recognizer can repeat one misread in several consecutive frames. */
+export const MIN_VOTE_MARGIN = 5;
+
+function countOccurrences<Value>(values: Value[], value: Value | null): number {
+  return value === null ? 0 : values.filter(other => other === value).length;
+}
 
 /** Returns the most frequent value other than null. The latest wins a tie. */
 function findMostFrequent<Value>(values: (Value | null)[]): Value | null {
-  const countValue = (value: Value | null) =>
-    value === null ? 0 : values.filter(other => other === value).length;
   return values.reduce(
-    (best, value) => (countValue(value) >= countValue(best) ? value : best),
+    (best, value) =>
+      countOccurrences(values, value) >= countOccurrences(values, best)
+        ? value
+        : best,
     null,
   );
 }
 
-/** Returns the position of the latest of `readings` once enough of them agree on it, else null. */
+function getPositionKey({x, y, z}: CoordinateReading): string {
+  return `${x} ${y} ${z}`;
+}
+
+/**
+ * Returns the position of the latest of `readings` once it was read
+ * MIN_VOTE_MARGIN times more often than any other position, else null.
+ */
 export function confirmReading(
   readings: CoordinateReading[],
 ): CoordinateReading | null {
-  const latest = readings.at(-1);
-  const agreeing = readings.filter(
-    ({x, y, z}) => x === latest?.x && y === latest.y && z === latest.z,
-  );
-  if (latest === undefined || agreeing.length < MIN_AGREEING_READING_COUNT) {
+  const keys = readings.map(getPositionKey);
+  const latestKey = keys.at(-1);
+  const agreeing = readings.filter((_, index) => keys[index] === latestKey);
+  const competingKey = findMostFrequent(keys.filter(key => key !== latestKey));
+  const voteMargin = agreeing.length - countOccurrences(keys, competingKey);
+  if (agreeing[0] === undefined || voteMargin < MIN_VOTE_MARGIN) {
     return null;
   }
   return {
-    ...latest,
+    ...agreeing[0],
     facingDeg: findMostFrequent(agreeing.map(({facingDeg}) => facingDeg)),
     dimension: findMostFrequent(agreeing.map(({dimension}) => dimension)),
     biome: findMostFrequent(agreeing.map(({biome}) => biome)),

@@ -2,8 +2,10 @@ import {match} from 'ts-pattern';
 
 import type {CoordinateReading} from '@/models/coordinateReading';
 
-import {confirmReading, READING_WINDOW_SIZE} from './confirmReading';
+import {confirmReading} from './confirmReading';
 
+/** Older readings lose their vote, since the player may have moved. */
+const READING_WINDOW_SIZE = 12;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
 export interface ScanState {

@@ -8,7 +8,7 @@ import {
 import {useCaptureRecognition} from '@/hooks/useCaptureRecognition';
 import {useIsCameraActive} from '@/hooks/useIsCameraActive';
 
-const CAPTURE_INTERVAL_MS = 200;
+const CAPTURE_INTERVAL_MS = 150;
 /** Long enough to aim, zoom and focus. */
 export const SCAN_TIMEOUT_MS = 8000;
 
