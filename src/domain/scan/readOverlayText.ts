@@ -24,6 +24,9 @@ function isSameGlyph(first: CellGrid, second: CellGrid): boolean {
  * Reads the player's position from a screenshot, as text for parseCoordinateText.
  * Resolves to '' unless every glyph of the position is certain.
  *
+ * Rows are scanned from the top for a shape that matches a glyph. That seed gives
+ * the scale and position of a line, which is then read in both directions.
+ *
  * `yieldControl` is awaited between short slices of work. If it rejects, the read
  * stops and rejects with the same error.
  */

@@ -3,24 +3,22 @@ import type {RgbaImage} from '@/models/rgbaImage';
 import {isInsideImage} from './cellGrid';
 import {MAX_GLYPH_WIDTH_CELLS, SPACE_WIDTH_CELLS} from './glyphs';
 import {getCursorAfter} from './matchGlyph';
-import {
-  isAtPanelEdge,
-  isFollowedByBlank,
-  type PanelEdge,
-} from './textBoundaries';
+import {isFollowedByPadding} from './textBoundaries';
 import {containsWord, findSpan, type TextLine, type TextSpan} from './textLine';
 
 // Blur makes the one-column punctuation marks resemble each other.
 const XYZ_LINE =
   /XYZ[:.] (-?\d+[.,]\d{3}) \/ (-?\d+[.,]\d{3,5}) \/ (-?\d+[.,]\d{3})/;
-const BLOCK_LINE = /Block[:.] (-?\d+ -?\d+ -?\d+)(?![ ?]?\d)/;
+/** Z of an XYZ line that has unmatched glyphs elsewhere. */
+const PARTIAL_XYZ_LINE = /XYZ.*\/.*\/ (-?\d+)[.,]/;
+const BLOCK_LINE = /Block[:.] (-?\d+) (-?\d+) (-?\d+)(?![ ?]?\d)/;
 const FACING_LINE =
   /Facing[:.] (north|south|west|east) .*\((-?\d+[.,]\d) \/ (-?\d+[.,]\d)/;
 const DIMENSION_LINE = /minecraft[:.](overworld|the_nether|the_end)/;
 const BIOME_ID_LINE = /Biome[:.] ([a-z_]+)[:.]([a-z_]+)/;
 /** Before 1.13, the overlay shows a display name such as `Birch Forest M`. */
 const BIOME_NAME_LINE = /Biome[:.] ([A-Z][A-Za-z]+(?: [A-Z][A-Za-z]*)*)/;
-const PANEL_EDGE: PanelEdge = {insideColumnIndex: 0, outsideColumnIndex: 2};
+const PADDING_COLUMN_COUNT = 1;
 
 /** Finds `pattern` at the start of a line, which excludes chat and `Targeted Block`. */
 function findLeadingSpan(lines: TextLine[], pattern: RegExp): TextSpan | null {
@@ -29,9 +27,7 @@ function findLeadingSpan(lines: TextLine[], pattern: RegExp): TextSpan | null {
 }
 
 function isComplete(image: RgbaImage, {last}: TextSpan): boolean {
-  return (
-    isFollowedByBlank(image, last) || isAtPanelEdge(image, last, PANEL_EDGE)
-  );
+  return isFollowedByPadding(image, last, PADDING_COLUMN_COUNT);
 }
 
 function joinDecimals(decimals: string[]): string {
@@ -46,7 +42,14 @@ function formatXyz(lines: TextLine[]): string | null {
 
 function formatBlock(image: RgbaImage, lines: TextLine[]): string | null {
   const span = findLeadingSpan(lines, BLOCK_LINE);
-  return span && isComplete(image, span) ? `Block: ${span.groups[0]}` : null;
+  if (span === null || !isComplete(image, span)) {
+    return null;
+  }
+  // Whatever covers a part of XYZ can also cover the last digit of Block.
+  const z = findLeadingSpan(lines, PARTIAL_XYZ_LINE)?.groups[0];
+  const isContradicted =
+    z !== undefined && Math.abs(Number(z) - Number(span.groups[2])) > 1;
+  return isContradicted ? null : `Block: ${span.groups.join(' ')}`;
 }
 
 function formatFacing(lines: TextLine[]): string | null {

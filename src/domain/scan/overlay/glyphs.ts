@@ -14,7 +14,7 @@ export interface Glyph {
   cellIndices: number[];
 }
 
-function parseGlyph(character: string, rows: string[]): Glyph {
+export function parseGlyph(character: string, rows: string[]): Glyph {
   const cellIndices = rows.flatMap((row, rowIndex) =>
     [...row].flatMap((cell, columnIndex) =>
       cell === '#' ? [columnIndex * GLYPH_ROW_COUNT + rowIndex] : [],

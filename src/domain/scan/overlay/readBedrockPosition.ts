@@ -1,18 +1,17 @@
 import type {RgbaImage} from '@/models/rgbaImage';
 
-import {isInsideImage, shiftGrid} from './cellGrid';
-import {
-  countBlankColumns,
-  isAtPanelEdge,
-  isFollowedByBlank,
-  MIN_BOUNDARY_COLUMN_COUNT,
-  type PanelEdge,
-} from './textBoundaries';
+import {sampleCells, shiftGrid} from './cellGrid';
+import {getCursorAfter, type GlyphMatch} from './matchGlyph';
+import {countBlankColumnsBefore, isFollowedByPadding} from './textBoundaries';
 import {containsWord, findSpan, type TextLine, type TextSpan} from './textLine';
 
 // Blur makes the one-column punctuation marks resemble each other.
 const POSITION_VALUES = /(-?\d+)[,.] (-?\d+)[,.] (-?\d+)/;
-const LATIN_LABEL = /([A-Za-z?]+) ?[:.] $/;
+/** From the first word of the line to the colon. */
+const LATIN_LABEL = /([a-z\d]{3}(?:.*\w)?) ?[:.] $/i;
+/** The rest of a value that has an unmatched glyph. */
+const PARTIAL_FIRST_VALUE = /[-\d]\W*$/;
+const PARTIAL_LAST_VALUE = /\d/;
 /** The label in each Latin-script language, without diacritics. */
 const LATIN_LABELS = [
   'Asema',
@@ -29,44 +28,63 @@ const LATIN_LABELS = [
   'Pozicia',
   'Pozycja',
 ];
-const MIN_LABEL_LETTER_COUNT = 3;
-const MIN_LABEL_WIDTH_CELLS = 22;
-const MAX_LABEL_WIDTH_CELLS = 80;
+/** The range of distances from the left edge of the game's view to the first value. */
+const MIN_VALUES_OFFSET_CELLS = 22;
+const MAX_VALUES_OFFSET_CELLS = 100;
+const MIN_LABEL_GAP_CELLS = 2;
 /** Less than the 10 cells of a space and an unmatched minus. */
 const MAX_LABEL_GAP_CELLS = 8;
-/** A label that starts further right belongs to the second player of a split screen. */
-const MAX_LABEL_LEFT_RATIO = 1 / 3;
-const PANEL_EDGE: PanelEdge = {insideColumnIndex: 1, outsideColumnIndex: 5};
+/** A view that starts further right belongs to the second player of a split screen. */
+const MAX_VIEW_LEFT_RATIO = 1 / 3;
+const PADDING_COLUMN_COUNT = 2;
+const SCENERY_OFFSET_CELLS = 4;
+const MIN_SCENERY_TO_PANEL_RATIO = 2;
 
-/** Whether `prefix` is one of LATIN_LABELS. Its start may be cut, and a `?` stands for any letters. */
+/** Whether `prefix` is one of LATIN_LABELS, which may be cut or have unmatched letters. */
 function isLatinLabel(prefix: string): boolean {
-  const result = LATIN_LABEL.exec(prefix);
-  if (!result?.[1] || containsWord(prefix.slice(0, result.index))) {
+  const text = LATIN_LABEL.exec(prefix)?.[1];
+  if (text === undefined) {
     return false;
   }
-  const fragments = result[1].split('?');
-  const pattern = new RegExp(`${fragments.join('.*')}$`);
-  return (
-    fragments.join('').length >= MIN_LABEL_LETTER_COUNT &&
-    LATIN_LABELS.some(label => pattern.test(label))
+  const pattern = new RegExp(`${text.replace(/\W+/g, '.*')}$`);
+  return LATIN_LABELS.some(label => pattern.test(label));
+}
+
+/** Whether the translucent dark panel behind the text visibly ends after `match`. */
+function isAtPanelEdge(image: RgbaImage, match: GlyphMatch): boolean {
+  const padding = getCursorAfter(match, 1);
+  const scenery = sampleCells(
+    image,
+    shiftGrid(padding, SCENERY_OFFSET_CELLS),
+    1,
+  );
+  return sampleCells(image, padding, 1).every(
+    (brightness, rowIndex) =>
+      (scenery[rowIndex] ?? 0) > (brightness + 1) * MIN_SCENERY_TO_PANEL_RATIO,
   );
 }
 
 /**
- * Recognizes a label in a script that the glyph table lacks by its layout: the
- * position's panel ends with its text, while the panel of a chat line continues.
+ * Recognizes a label in a script that the glyph table lacks by its layout: it is
+ * short, and its panel ends with the text, while the panel of a chat line continues.
  */
 function hasNonLatinLabel(
   image: RgbaImage,
   {prefix, first, last}: TextSpan,
 ): boolean {
-  const gapCells = countBlankColumns(image, first, -1, MAX_LABEL_GAP_CELLS + 1);
+  const offsetCells = first.grid.left / first.grid.scale;
+  const gapCells = countBlankColumnsBefore(
+    image,
+    first,
+    MAX_LABEL_GAP_CELLS + 1,
+  );
   return (
     !containsWord(prefix) &&
-    gapCells >= MIN_BOUNDARY_COLUMN_COUNT &&
+    offsetCells >= MIN_VALUES_OFFSET_CELLS &&
+    offsetCells <= MAX_VALUES_OFFSET_CELLS &&
+    gapCells >= MIN_LABEL_GAP_CELLS &&
     gapCells <= MAX_LABEL_GAP_CELLS &&
-    isInsideImage(image, shiftGrid(first.grid, -MIN_LABEL_WIDTH_CELLS), 1) &&
-    isAtPanelEdge(image, last, PANEL_EDGE)
+    isAtPanelEdge(image, last)
   );
 }
 
@@ -79,10 +97,12 @@ export function readBedrockPosition(
   if (span === null) {
     return null;
   }
-  const labelLeft = shiftGrid(span.first.grid, -MAX_LABEL_WIDTH_CELLS).left;
+  const minViewLeft = shiftGrid(span.first.grid, -MAX_VALUES_OFFSET_CELLS).left;
   const isPosition =
-    labelLeft <= image.width * MAX_LABEL_LEFT_RATIO &&
-    isFollowedByBlank(image, span.last) &&
+    minViewLeft <= image.width * MAX_VIEW_LEFT_RATIO &&
+    isFollowedByPadding(image, span.last, PADDING_COLUMN_COUNT) &&
+    !PARTIAL_FIRST_VALUE.test(span.prefix) &&
+    !PARTIAL_LAST_VALUE.test(span.suffix) &&
     !containsWord(span.suffix) &&
     (isLatinLabel(span.prefix) || hasNonLatinLabel(image, span));
   return isPosition ? `Position: ${span.groups.join(', ')}` : null;

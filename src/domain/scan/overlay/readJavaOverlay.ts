@@ -3,7 +3,7 @@ import type {RgbaImage} from '@/models/rgbaImage';
 import {type CellGrid, isInsideImage, shiftGrid} from './cellGrid';
 import {formatJavaLines} from './formatJavaLines';
 import {isDistinctive, LINE_HEIGHT_CELLS} from './glyphs';
-import {type GlyphMatch, matchNearbyGlyph} from './matchGlyph';
+import {matchNearbyGlyph} from './matchGlyph';
 import {readTextLine} from './readTextLine';
 import {containsWord, findSpan, type TextLine} from './textLine';
 
@@ -11,23 +11,26 @@ const POSITION_LINE = /(?:XYZ|Block)[:.] .*\d/;
 /** The initials of XYZ, Block, Biome, Facing and `minecraft:`. */
 const RELEVANT_INITIALS = 'XBFm';
 
-/** Returns the first glyph of each line from `start` to the image edge, `stepCells` apart. */
-function findLineInitials(
+/** Reads the relevant lines from `start` to the image edge, `stepCells` apart. */
+async function readColumnLines(
   image: RgbaImage,
   start: CellGrid,
   stepCells: number,
-): GlyphMatch[] {
-  const initials: GlyphMatch[] = [];
+  yieldControl?: () => Promise<void>,
+): Promise<TextLine[]> {
+  const lines: TextLine[] = [];
   let grid = start;
   while (isInsideImage(image, grid, 1)) {
-    const match = matchNearbyGlyph(image, grid, 1);
-    if (match && isDistinctive(match.glyph)) {
-      initials.push(match);
-      grid = match.grid;
+    await yieldControl?.();
+    const initial = matchNearbyGlyph(image, grid, 1);
+    if (initial && RELEVANT_INITIALS.includes(initial.glyph.character)) {
+      lines.push(readTextLine(image, initial));
     }
-    grid = shiftGrid(grid, 0, stepCells);
+    const alignedGrid =
+      initial && isDistinctive(initial.glyph) ? initial.grid : grid;
+    grid = shiftGrid(alignedGrid, 0, stepCells);
   }
-  return initials;
+  return lines;
 }
 
 /** Reads the debug overlay's left column if `line` is its XYZ or Block line. Null without a position. */
@@ -43,14 +46,9 @@ export async function readJavaOverlay(
   // The scale is most accurate at the end of the line, so `line` is read again with it.
   const start = {...span.first.grid, scale: span.last.grid.scale};
   const above = shiftGrid(start, 0, -LINE_HEIGHT_CELLS);
-  const initials = [
-    ...findLineInitials(image, start, LINE_HEIGHT_CELLS),
-    ...findLineInitials(image, above, -LINE_HEIGHT_CELLS),
-  ].filter(({glyph}) => RELEVANT_INITIALS.includes(glyph.character));
-  const lines = [line];
-  for (const initial of initials) {
-    await yieldControl?.();
-    lines.push(readTextLine(image, initial));
-  }
-  return formatJavaLines(image, lines);
+  return formatJavaLines(image, [
+    line,
+    ...(await readColumnLines(image, start, LINE_HEIGHT_CELLS, yieldControl)),
+    ...(await readColumnLines(image, above, -LINE_HEIGHT_CELLS, yieldControl)),
+  ]);
 }

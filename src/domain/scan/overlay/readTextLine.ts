@@ -92,6 +92,14 @@ function readGlyphs(
   return matches;
 }
 
+/** A real dot follows a glyph directly. Any other is bright scenery. */
+function isStrayDot(match: GlyphMatch, previous?: GlyphMatch): boolean {
+  return (
+    match.glyph.character === '.' &&
+    (!previous || measureGap(previous, match) > 0)
+  );
+}
+
 function formatGap(gapCells: number): string {
   if (gapCells === 0) {
     return '';
@@ -105,7 +113,7 @@ export function readTextLine(image: RgbaImage, seed: GlyphMatch): TextLine {
     ...readGlyphs(image, seed, -1).reverse(),
     seed,
     ...readGlyphs(image, seed, 1),
-  ];
+  ].filter((match, index, all) => !isStrayDot(match, all[index - 1]));
   const line: TextLine = {text: '', matches: []};
   matches.forEach((match, index) => {
     const previous = matches[index - 1];

@@ -6,10 +6,8 @@ import {MAX_GLYPH_WIDTH_CELLS} from './glyphs';
 import {type Direction, getCursorAfter, type GlyphMatch} from './matchGlyph';
 
 const MAX_BLANK_SQUARE_SUM = 0.08;
-/** Every digit has foreground cells in both of its outer two columns. */
-export const MIN_BOUNDARY_COLUMN_COUNT = 2;
-const MIN_PANEL_EDGE_RATIO = 1.3;
-const MIN_PANEL_EDGE_CONTRAST = 5;
+/** As a fraction of the contrast between the text and its panel. */
+const MAX_PADDING_DEVIATION = 0.3;
 
 /** Classifies the cell column that starts at `cursor` and extends in `direction`. */
 export function classifyColumn(
@@ -28,55 +26,40 @@ export function classifyColumn(
   return squareSum > MAX_BLANK_SQUARE_SUM ? 'foreground' : 'blank';
 }
 
-/** Counts the blank columns past the one-cell gap beside `match`, up to `maxCount`. */
-export function countBlankColumns(
+/** Counts the blank columns left of the gap before `match`, up to `maxCount`. */
+export function countBlankColumnsBefore(
   image: RgbaImage,
   match: GlyphMatch,
-  direction: Direction,
   maxCount: number,
 ): number {
-  const start = getCursorAfter(match, direction);
+  const start = getCursorAfter(match, -1);
   for (let count = 0; count < maxCount; count++) {
-    const cursor = shiftGrid(start, direction * count);
-    if (classifyColumn(image, cursor, direction) !== 'blank') {
+    if (classifyColumn(image, shiftGrid(start, -count), -1) !== 'blank') {
       return count;
     }
   }
   return maxCount;
 }
 
-/** False when an unmatched glyph or the image edge may hide a digit after `match`. */
-export function isFollowedByBlank(
+/**
+ * Whether `columnCount` columns of empty panel follow the gap after `match`. False
+ * when an unmatched glyph, an annotation or the image edge may hide more text.
+ */
+export function isFollowedByPadding(
   image: RgbaImage,
   match: GlyphMatch,
+  columnCount: number,
 ): boolean {
-  return (
-    countBlankColumns(image, match, 1, MIN_BOUNDARY_COLUMN_COUNT) ===
-    MIN_BOUNDARY_COLUMN_COUNT
+  const padding = getCursorAfter(match, 1);
+  const panelBrightness = Math.min(
+    ...sampleCells(image, shiftGrid(padding, -1), 1),
   );
-}
-
-/** Columns on each side of the right edge of a text panel, counted from the last glyph. */
-export interface PanelEdge {
-  insideColumnIndex: number;
-  outsideColumnIndex: number;
-}
-
-/** Whether the translucent dark panel behind the text visibly ends after `match`. */
-export function isAtPanelEdge(
-  image: RgbaImage,
-  {glyph, grid}: GlyphMatch,
-  {insideColumnIndex, outsideColumnIndex}: PanelEdge,
-): boolean {
-  const end = shiftGrid(grid, glyph.widthCells);
-  const inside = sampleCells(image, shiftGrid(end, insideColumnIndex), 1);
-  const outside = sampleCells(image, shiftGrid(end, outsideColumnIndex), 1);
-  return inside.every(
-    (brightness, rowIndex) =>
-      (outside[rowIndex] ?? 0) >
-      Math.max(
-        brightness * MIN_PANEL_EDGE_RATIO,
-        brightness + MIN_PANEL_EDGE_CONTRAST,
-      ),
+  const maxDeviation =
+    (padding.textBrightness - panelBrightness) * MAX_PADDING_DEVIATION;
+  return (
+    isInsideImage(image, padding, columnCount) &&
+    sampleCells(image, padding, columnCount).every(
+      brightness => Math.abs(brightness - panelBrightness) <= maxDeviation,
+    )
   );
 }
