@@ -21,7 +21,6 @@ export function GamePreview({
 }: CameraPreviewProps & {session: GameSession}) {
   const isCovered = useCameraSettings().recognition === 'covered';
   const [frame, setFrame] = useState(session.getFrame);
-  const [width, setWidth] = useState(framing.previewWidth);
 
   const captureFrameIfDue = useEffectEvent(
     (capturedAt: number, previousCapturedAt: number) => {
@@ -58,16 +57,8 @@ export function GamePreview({
   }, [isActive, session]);
 
   return (
-    <View
-      style={styles.preview}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      {!isCovered && (
-        <GameScene
-          frame={frame}
-          framing={framing}
-          isThumbnail={width < framing.previewWidth / 2}
-        />
-      )}
+    <View style={styles.preview}>
+      {!isCovered && <GameScene frame={frame} framing={framing} />}
     </View>
   );
 }

@@ -16,18 +16,15 @@ const CHARACTER_WIDTH = 0.6;
 interface GameSceneProps {
   frame: GameFrame;
   framing: CameraFraming;
-  /** Shows only the framing box. */
-  isThumbnail: boolean;
 }
 
 function Terrain({
   frame,
   framing: {box, previewWidth, previewHeight},
-  isThumbnail,
 }: GameSceneProps) {
   const {surface, ground} = PALETTES[frame.dimension];
   const blockSize = Math.ceil(previewWidth / COLUMN_COUNT);
-  const horizonY = box.y + box.height + blockSize * (isThumbnail ? -0.5 : 4);
+  const horizonY = box.y + box.height;
   return Array.from({length: COLUMN_COUNT}, (_, index) => {
     const x = index * blockSize;
     const y =
@@ -89,19 +86,14 @@ function Overlay({frame, framing: {box}}: GameSceneProps) {
 
 /** Draws the game with its overlay text inside the framing box. */
 export function GameScene(props: GameSceneProps) {
-  const {box, previewWidth, previewHeight} = props.framing;
-  const viewBox = props.isThumbnail
-    ? [box.x, box.y, box.width, box.height]
-    : [0, 0, previewWidth, previewHeight];
+  const {previewWidth, previewHeight} = props.framing;
   return (
     <svg
       aria-hidden
       width="100%"
       height="100%"
-      viewBox={viewBox.join(' ')}
-      preserveAspectRatio={
-        props.isThumbnail ? 'xMidYMin meet' : 'xMidYMid slice'
-      }
+      viewBox={`0 0 ${previewWidth} ${previewHeight}`}
+      preserveAspectRatio="xMidYMid slice"
       style={{background: PALETTES[props.frame.dimension].sky}}>
       <Terrain {...props} />
       {props.frame.overlayText !== '' && <Overlay {...props} />}

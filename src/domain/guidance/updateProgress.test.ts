@@ -53,6 +53,16 @@ describe('rerouting', () => {
     expect(replay.getActiveGuidance().route.id).toBe(DIRECT_ROUTE_ID);
   });
 
+  test('does not leave a shortcut for a misaligned exit', () => {
+    const misalignedPair = buildPortalPair({x: 3480, z: 1800}, {x: 100, z: 0});
+    const replay = createTripReplay({
+      ...SHORTCUT_TRIP,
+      portalPairs: [HOME_PAIR, GROVE_PAIR, misalignedPair],
+    });
+    replay.dispatchAction({type: 'portal-crossed'});
+    expect(getCurrentStepTitle(replay)).toBe('Go to East gate');
+  });
+
   test('plans a way out when a direct trip enters the Nether', () => {
     const replay = createTripReplay({portalPairs: [HOME_PAIR]});
     replay.setPosition({x: 60, dimension: 'nether'});

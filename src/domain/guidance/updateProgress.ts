@@ -2,7 +2,7 @@ import type {WorldPoint} from '@/models/coordinates';
 
 import {buildRouteFromId, buildTravelStep, DIRECT_ROUTE_ID} from './buildRoute';
 import {calculateSegmentDistance} from './distance';
-import {planRoutes, selectDefaultRoute} from './planRoutes';
+import {isRouteAligned, planRoutes, selectDefaultRoute} from './planRoutes';
 import type {Route, RouteRequest} from './route';
 import {
   getRemainingDistance,
@@ -49,11 +49,15 @@ function continueRoute(
   return {route, leg: hasChangedLeg ? nearestLeg : leg};
 }
 
-function isClearlyShorter(
+function shouldReroute(
   candidate: Route,
   {route, leg}: RoutePosition,
   player: WorldPoint,
 ): boolean {
+  // A shortcut that avoided a misaligned pair must not switch to it halfway.
+  if (leg.stepIndex > 0 && !isRouteAligned(candidate)) {
+    return false;
+  }
   const remainingDistance = getRemainingDistance(route, leg.stepIndex, player);
   return (
     remainingDistance - candidate.totalDistance >=
@@ -81,7 +85,7 @@ function chooseRoute(
   if (
     current &&
     defaultRoute &&
-    !isClearlyShorter(defaultRoute, current, request.player)
+    !shouldReroute(defaultRoute, current, request.player)
   ) {
     return current;
   }

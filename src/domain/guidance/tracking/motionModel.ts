@@ -17,7 +17,8 @@ const MAX_SPEED_GAIN = 6;
 const MAX_INITIAL_SPEED_DROP = 10;
 /** A step of at most this many blocks cannot hide a significant misread. */
 const SHORT_STEP_DISTANCE = 3;
-const PREDICTION_TOLERANCE = 1.75;
+const MIN_PREDICTION_TOLERANCE = 1.75;
+const MAX_PREDICTION_TOLERANCE = 4;
 /** Extra tolerance per block travelled, for gradual turns and capture time jitter. */
 const PREDICTION_TOLERANCE_RATIO = 0.15;
 const MAX_ACCELERATION_TURN_DEG = 45;
@@ -98,8 +99,10 @@ export function fitReading(track: Track, reading: TimedReading): TrackFit {
   );
   const speed = calculatePeakSpeed(track.slice(-VELOCITY_SAMPLE_COUNT));
   const seconds = getElapsedSeconds(last, reading);
-  const tolerance =
-    PREDICTION_TOLERANCE + speed * seconds * PREDICTION_TOLERANCE_RATIO;
+  const tolerance = Math.min(
+    MAX_PREDICTION_TOLERANCE,
+    MIN_PREDICTION_TOLERANCE + speed * seconds * PREDICTION_TOLERANCE_RATIO,
+  );
   return {
     predictionError,
     isSmooth: distance <= SHORT_STEP_DISTANCE || predictionError <= tolerance,

@@ -6,8 +6,6 @@ import {calculateDistance} from '../distance';
 import {convertThroughPortal, NETHER_SCALE} from '../netherScale';
 import {OPPOSITE_SIDES} from '../portalSearch';
 
-/** A shorter jump is indistinguishable from one misread digit. */
-const MIN_JUMP_DISTANCE = 10;
 /** The most blocks between the two ends of a jump and the two portals, combined. */
 const MAX_LINKED_OFFSET = 48;
 /** In Nether blocks. The game finds or creates the exit within 16 blocks on each axis. */
@@ -22,10 +20,7 @@ function isExplainedJump(
   offset: number,
   maxOffset: number,
 ): boolean {
-  return (
-    jumpDistance >= MIN_JUMP_DISTANCE &&
-    offset <= Math.min(maxOffset, jumpDistance * MAX_OFFSET_RATIO)
-  );
+  return offset < Math.min(maxOffset, jumpDistance * MAX_OFFSET_RATIO);
 }
 
 /** Whether origin and destination are at the two ends of a linked pair. */

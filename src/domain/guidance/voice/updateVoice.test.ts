@@ -1,4 +1,8 @@
-import {buildLocation, buildPlayerPosition} from '../../../../test/builders';
+import {
+  buildLocation,
+  buildPlayerPosition,
+  buildPortalPair,
+} from '../../../../test/builders';
 import {
   createLiveReplay,
   createTripReplay,
@@ -60,6 +64,15 @@ test('announces a portal once while the player moves around its radius', () => {
   expect(replay.takeUtterances()).toEqual([
     'You are at Home portal. Enter the Nether',
   ]);
+});
+
+test('warns at a misaligned portal', () => {
+  const replay = createTripReplay({
+    target: buildLocation({dimension: 'nether'}),
+    portalPairs: [buildPortalPair({}, {x: 40})],
+  });
+  replay.setPosition({});
+  expect(replay.takeUtterances()[0]).toContain('You may come out elsewhere');
 });
 
 test('announces the next leg after a portal', () => {

@@ -69,6 +69,7 @@ export function formatPortalUtterance(
     `You are at ${portal.entry.name}`,
     formatSpokenHeight(portal.entry.y - playerY),
     formatStepTitle(portal),
+    portal.linkStatus === 'misaligned' && 'You may come out elsewhere',
   );
 }
 
