@@ -105,16 +105,17 @@ export function parseRow(
     notes: readText(cells, mapping.notes),
   });
 
+  // `describeAssumptions` reports the default of an unmapped field once for all rows.
   const appliedDefaults: string[] = [];
   if (y === undefined) {
     appliedDefaults.push(`Y set to ${DEFAULT_Y}`);
   }
-  if (dimension === undefined) {
+  if (!dimension && (headingDimension || mapping.dimension !== undefined)) {
     appliedDefaults.push(
       `Dimension set to ${DIMENSION_LABELS[fields.dimension]}`,
     );
   }
-  if (category === undefined) {
+  if (!category && mapping.category !== undefined) {
     appliedDefaults.push(
       categoryText
         ? `Type ${quoteValue(categoryText)} set to Other`

@@ -26,11 +26,14 @@ function hasUndelimitedName({text}: TextLine): boolean {
   return prefix !== '' && !prefix.includes(',');
 }
 
-/** Distinguishes a list from a CSV file without a header. */
+/** Distinguishes a list from a CSV file. */
 export function isPlainList(
   lines: TextLine[],
-  {delimiter, dataRowCount}: CsvLayout,
+  {delimiter, headerIndex, dataRowCount}: CsvLayout,
 ): boolean {
+  if (headerIndex >= 0) {
+    return false;
+  }
   const listLineCount = lines
     .slice(0, SAMPLE_ROW_COUNT)
     .filter(hasUndelimitedName).length;

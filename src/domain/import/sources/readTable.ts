@@ -53,7 +53,10 @@ function readLines(fullText: string): ImportTable {
     SEPARATOR_LINE_PATTERN.exec(fullText) ?? [];
   const text = fullText.slice(separatorLine.length);
   const layout = detectCsvLayout(text, declaredDelimiter);
-  if (declaredDelimiter || layout.headerIndex >= 0) {
+  if (
+    declaredDelimiter ||
+    (layout.headerIndex >= 0 && layout.dataRowCount > 0)
+  ) {
     return readCsv(text, layout);
   }
   const lines = splitTextLines(text);

@@ -1,0 +1,67 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileX from 'lucide-react-native/icons/file-x';
+import Files from 'lucide-react-native/icons/files';
+import SearchX from 'lucide-react-native/icons/search-x';
+
+import {Button} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
+import {IconCircle} from '@/components/IconCircle';
+import {ScreenFooter} from '@/components/ScreenFooter';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
+
+import type {StepOf} from '../ImportStep';
+
+const REFUSALS = {
+  tooLarge: {icon: Files, tone: 'warning', title: 'This list is too big'},
+  largeBackup: {
+    icon: ArchiveRestore,
+    tone: 'primary',
+    title: 'This backup needs Restore',
+  },
+  spreadsheet: {
+    icon: FileSpreadsheet,
+    tone: 'warning',
+    title: 'Export it as CSV first',
+  },
+  unreadable: {icon: FileX, tone: 'error', title: 'This list can’t be read'},
+  empty: {icon: SearchX, tone: 'warning', title: 'No locations found'},
+} as const;
+
+export function RefusedStep({
+  step: {document, error},
+  onPickFile,
+}: {
+  step: StepOf<'refused'>;
+  onPickFile: () => void;
+}) {
+  const navigation = useAppNavigation();
+  const {icon, tone, title} = REFUSALS[error.code];
+  const canRestore = error.code === 'largeBackup';
+  return (
+    <>
+      <EmptyState
+        artwork={<IconCircle icon={icon} tone={tone} size={72} />}
+        title={title}
+        message={error.message}
+      />
+      <ScreenFooter>
+        {document && canRestore && (
+          <Button
+            label="Open in Restore"
+            onPress={() => navigation.navigate('Backups', {document})}
+          />
+        )}
+        {document ? (
+          <Button
+            label="Choose another file"
+            variant={canRestore ? 'secondary' : 'primary'}
+            onPress={onPickFile}
+          />
+        ) : (
+          <Button label="Try again" onPress={navigation.goBack} />
+        )}
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import {useSetAtom} from 'jotai';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+
+import {toastAtom} from '@/atoms/toast';
+import {Button} from '@/components/Button';
+import {IconCircle} from '@/components/IconCircle';
+import {ListCard} from '@/components/ListCard';
+import {ListRow} from '@/components/ListRow';
+import {ScreenContent} from '@/components/ScreenContent';
+import {ScreenFooter} from '@/components/ScreenFooter';
+import {Column} from '@/components/Stack';
+import {TextButton} from '@/components/TextButton';
+import {IMPORT_LIMITS_TEXT} from '@/domain/import/importLimits';
+import {useServices} from '@/services/ServicesContext';
+
+import * as S from '../ImportScreen.style';
+import {StepTitle} from './StepTitle';
+
+interface SourceStepProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onSubmitText: () => void;
+  onPickFile: () => void;
+}
+
+export function SourceStep({
+  text,
+  onChangeText,
+  onSubmitText,
+  onPickFile,
+}: SourceStepProps) {
+  const {clipboard} = useServices();
+  const showToast = useSetAtom(toastAtom);
+  const isEmpty = text.trim() === '';
+
+  async function appendClipboardText() {
+    const pastedText = await clipboard.getText();
+    if (pastedText.trim() === '') {
+      showToast({message: 'Nothing to paste. Copy a list or a message first.'});
+    } else {
+      onChangeText(isEmpty ? pastedText : `${text.trimEnd()}\n${pastedText}`);
+    }
+  }
+
+  return (
+    <>
+      <ScreenContent>
+        <StepTitle
+          title="Bring in your locations"
+          subtitle="From a spreadsheet, your notes or a friend’s message. You check them before they’re added."
+        />
+        <ListCard>
+          <ListRow
+            aria-label="Choose a file"
+            title="Choose a file"
+            subtitle={`CSV or JSON, up to ${IMPORT_LIMITS_TEXT}`}
+            leading={<IconCircle icon={FileSpreadsheet} />}
+            onPress={onPickFile}
+          />
+        </ListCard>
+        <Column>
+          <S.ListTextField
+            label="Or paste text"
+            placeholder={'Home: 120 64 -340\nFortress: -45 80 130 (Nether)'}
+            multiline
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={text}
+            onChangeText={onChangeText}
+          />
+          <TextButton
+            label="Paste from clipboard"
+            icon={ClipboardPaste}
+            onPress={appendClipboardText}
+          />
+        </Column>
+      </ScreenContent>
+      <ScreenFooter>
+        <Button label="Continue" isDisabled={isEmpty} onPress={onSubmitText} />
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import {
+  FIELD_LABELS,
+  IMPORT_FIELDS,
+  type ImportField,
+} from '@/domain/import/columnMapping';
+
+/** `field` is undefined for an unmapped column. */
+export function getFieldLabel(field: ImportField | undefined): string {
+  return field ? FIELD_LABELS[field] : 'Not imported';
+}
+
+export const FIELD_OPTIONS = [...IMPORT_FIELDS, undefined].map(value => ({
+  value,
+  label: getFieldLabel(value),
+}));
