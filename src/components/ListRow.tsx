@@ -11,7 +11,7 @@ import {Touchable, type TouchableProps} from './Touchable';
 
 interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-checked' | 'aria-label'
+  'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
 > {
   title: string;
   titleColor?: ColorName;
