@@ -96,6 +96,11 @@ describe('Bedrock overlay', () => {
       {x: 1746, y: 102, z: 1308, facingDeg: null},
     ],
     ['French', 'Position\u00a0: 5, -59, 7', {x: 5, y: -59, z: 7}],
+    [
+      'the labelled line after a scoreboard',
+      'K/D/A 10/52/3\nPosition: 4, 5, 6',
+      {x: 4, y: 5, z: 6},
+    ],
     ['Chinese', '位置：-7, -56, -2', {x: -7, y: -56, z: -2}],
     [
       'the labelled line after a bare triple',
@@ -145,6 +150,11 @@ describe('recognition errors', () => {
       'commas read as periods',
       'Position: 120. 64. -341',
       {x: 120, y: 64, z: -341},
+    ],
+    [
+      'a detached dash after a lost label',
+      '— 169, 66, 112',
+      {x: -169, y: 66, z: 112},
     ],
     ['a lost space', 'Position: 120,64, -341', {x: 120, y: 64, z: -341}],
     [
@@ -260,6 +270,12 @@ describe('bare numbers', () => {
       '[1/9/27, 16:45] Sam: base at 100 64 -200!',
       {x: 100, y: 64, z: -200},
     ],
+    ['slashes without spaces', '1 2 3 or 120/64/340', {x: 120, y: 64, z: 340}],
+    [
+      'a name that ends like an overlay label',
+      'Portal C: 100 64 200',
+      {x: 100, y: 64, z: 200},
+    ],
     ['the first of two triples', 'from 1 2 3 to 4 5 6', {x: 1, y: 2, z: 3}],
     ['spreadsheet cells', '100\t64\t-200\r\n', {x: 100, y: 64, z: -200}],
   ])('reads %s', (_title, text, expected) => {
@@ -298,6 +314,12 @@ test.each([
     'a bare triple beside an unreadable labelled line',
     'Position: ?, 6A, 1\n64 64 32',
   ],
+  ['a detached minus read as a tilde', 'XYZ: ~ 120.500 / 64.00000 / 3.500'],
+  [
+    'a disagreeing Block line with a misread label',
+    'XYZ: 120.500 / 64.00000 / 340.250\n8lock 120 64 -341',
+  ],
+  ['an entity count', 'E: 12/94/3'],
   ['four numbers', 'Base 2 100 64 -200'],
   ['a dash that is either a separator or a minus', 'Base - 100 64 200'],
   ['a comma that is either kind of separator', '1,234, -567'],

@@ -15,11 +15,23 @@ import {findYaw} from './text/findYaw';
 import {normalizeText} from './text/normalizeText';
 import {parseAxisLabels} from './text/parseAxisLabels';
 import type {PositionResult} from './text/parsedPosition';
+import {parseCompactSlashTriple} from './text/slashTriples';
 import {parseBareList, parsePositionList} from './text/valueLists';
 
 /** Above any flight, and below an F3 height that lost its decimal point ("1.00000"). */
 const MAX_ABSOLUTE_Y = 99_999;
 const YAW_DECIMAL_COUNT = 2;
+
+function parseUnlabelledPosition(text: string): PositionResult {
+  if (isDebugOverlayText(text)) {
+    return null;
+  }
+  return (
+    parseTeleportCommand(text) ??
+    parseCompactSlashTriple(text) ??
+    parseBareList(text)
+  );
+}
 
 /** Labelled values win over bare numbers, wherever they stand in the text. */
 function parsePosition(text: string): PositionResult {
@@ -28,9 +40,7 @@ function parsePosition(text: string): PositionResult {
     parseDebugOverlay(text) ??
     parsePositionList(text) ??
     parseAxisLabels(text) ??
-    (isDebugOverlayText(text)
-      ? null
-      : (parseTeleportCommand(text) ?? parseBareList(text)))
+    parseUnlabelledPosition(text)
   );
 }
 

@@ -55,6 +55,12 @@ test('passes a camera photo to the recognizer without decoding it', async () => 
   ).toMatchObject(RECOGNIZED_POSITION);
 });
 
+test('does not take item counts in the hotbar for coordinates', async () => {
+  recognizeText.mockResolvedValue('Oak Planks\n64 12 3');
+
+  expect(await readPixels(SCENERY)).toBeNull();
+});
+
 test('yields to a timer, which can abort the read', async () => {
   simulateSlowReader(20);
   setTimeout(() => controller.abort(), 0);

@@ -1,5 +1,6 @@
 import {parseCoordinateText} from '@/domain/scan/parseCoordinateText';
 import {readOverlayText} from '@/domain/scan/readOverlayText';
+import {removeItemCounts} from '@/domain/scan/text/removeItemCounts';
 import type {CoordinateReading} from '@/models/coordinateReading';
 import type {PickedImage} from '@/models/screenshot';
 import {recognizeTextWithTimeout} from '@/services/recognizeTextWithTimeout';
@@ -11,7 +12,7 @@ import {createTimeSlicer} from './createTimeSlicer';
 /** Above a 5K screenshot. A larger image is a photo, whose pixels would take over 64 MB. */
 const MAX_SCREENSHOT_PIXEL_COUNT = 16_000_000;
 export const OVERLAY_READER_TIMEOUT_MS = 6000;
-export const RECOGNIZER_TIMEOUT_MS = 10_000;
+const RECOGNIZER_TIMEOUT_MS = 10_000;
 
 type ReaderServices = Pick<Services, 'fileSystem' | 'textRecognizer'>;
 export type ScreenshotResult = CoordinateReading | 'undecodable' | null;
@@ -48,9 +49,10 @@ export async function readScreenshot(
   if (result !== null || signal.aborted) {
     return result;
   }
-  return recognizeTextWithTimeout(
+  const text = await recognizeTextWithTimeout(
     services.textRecognizer,
     image.filePath,
     RECOGNIZER_TIMEOUT_MS,
-  ).then(parseCoordinateText, () => null);
+  ).catch(() => '');
+  return parseCoordinateText(removeItemCounts(text));
 }

@@ -4,7 +4,7 @@ const IRREGULAR_WHITESPACE = /[^\S\n](?:[^\S\n]+|(?<! ))/g;
  * A dash that touches its number, or that a space detaches from it where only
  * a value can follow. In "Gate 2 — 45" and "Base - 45" the dash is not a sign.
  */
-const MINUS_SIGN = /[-‐-―−－](?:(?<=[:：=,/([] ?.|(?:^|\d )-|−) )?(?=\d)/gm;
+const MINUS_SIGN = /[-‐-―−－](?:(?<=[:：=,/([] ?.|^.|\d -|−) )?(?=\d)/gm;
 
 /** Collapses horizontal whitespace and attaches every minus sign to its number as "-". */
 export function normalizeText(text: string): string {
