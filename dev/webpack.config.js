@@ -1,4 +1,3 @@
-const HtmlWebpackPlugin = require('html-webpack-plugin');
 const path = require('node:path');
 const webpack = require('webpack');
 
@@ -54,7 +53,6 @@ module.exports = (_env, {mode}) => ({
     ],
   },
   plugins: [
-    new HtmlWebpackPlugin({template: 'dev/index.html'}),
     new webpack.DefinePlugin({__DEV__: JSON.stringify(mode !== 'production')}),
   ],
   devServer: {
@@ -62,6 +60,7 @@ module.exports = (_env, {mode}) => ({
     port: 8391,
     compress: false,
     static: [
+      {directory: path.join(__dirname, 'public')},
       serveDependency('canvaskit-wasm/bin/full', '/canvaskit'),
       serveDependency('pretendard/dist/public/static', '/fonts'),
     ],

@@ -78,6 +78,7 @@
         visibility: hidden;
       }
     </style>
+    <script defer src="/main.js"></script>
   </head>
   <body>
     <div id="phone"></div>
