@@ -35,6 +35,15 @@ export async function fillFields(
   }
 }
 
+export async function enterPosition(
+  page: Page,
+  valuesByLabel: Record<string, string>,
+) {
+  await pressButtons(page, 'Edit position');
+  await fillFields(page, valuesByLabel);
+  await pressButtons(page, 'Set position');
+}
+
 /** Writes build/screenshots/THEME-WIDTH/NAME.png. */
 export async function captureScreen(page: Page, name: string) {
   const variantName = test.info().project.name.replace('screenshots-', '');

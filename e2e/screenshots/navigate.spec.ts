@@ -2,7 +2,7 @@ import {updateCamera} from '../cameraControls';
 import {expect, test} from '../fixtures';
 import {
   captureScreen,
-  fillFields,
+  enterPosition,
   getVisibleText,
   pressButtons,
   pressControl,
@@ -12,12 +12,6 @@ async function openGuide(page, worldName, locationName) {
   await pressButtons(page, worldName);
   await page.getByPlaceholder(/Search/).fill(locationName);
   await pressButtons(page, locationName, 'Navigate');
-}
-
-async function enterPosition(page, textsByLabel) {
-  await pressButtons(page, 'Edit position');
-  await fillFields(page, textsByLabel);
-  await pressButtons(page, 'Set position');
 }
 
 test('a trip through the Nether', async ({page}) => {
