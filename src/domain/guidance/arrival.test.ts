@@ -105,6 +105,13 @@ describe('in live tracking', () => {
     expect(replay.state.hasArrived).toBe(false);
   });
 
+  test('does not arrive when a misread makes a fast player appear to stop', () => {
+    const replay = createLiveReplay({target: buildLocation({z: 130})});
+    replay.emitMovement({speed: 30});
+    replay.emitMisreads({z: 122}, 3);
+    expect(replay.state.hasArrived).toBe(false);
+  });
+
   test('never arrives on a misread of up to three frames', () => {
     fc.assert(
       fc.property(

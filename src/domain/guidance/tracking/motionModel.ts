@@ -15,7 +15,7 @@ export const MAX_SPEED = 80;
 const MAX_SPEED_GAIN = 6;
 /** A first step that is this many blocks per second faster than the second began at a misread. */
 const MAX_INITIAL_SPEED_DROP = 10;
-/** A step of at most this many blocks cannot hide a significant misread. */
+/** Steps of at most this many blocks are smooth in any direction, so a walking player can turn. */
 const SHORT_STEP_DISTANCE = 3;
 const MIN_PREDICTION_TOLERANCE = 1.75;
 const MAX_PREDICTION_TOLERANCE = 4;
@@ -103,9 +103,13 @@ export function fitReading(track: Track, reading: TimedReading): TrackFit {
     MAX_PREDICTION_TOLERANCE,
     MIN_PREDICTION_TOLERANCE + speed * seconds * PREDICTION_TOLERANCE_RATIO,
   );
+  // After fast movement, a misread can make a long step look short.
+  const isShortStep =
+    distance <= SHORT_STEP_DISTANCE &&
+    predictionError <= 2 * SHORT_STEP_DISTANCE;
   return {
     predictionError,
-    isSmooth: distance <= SHORT_STEP_DISTANCE || predictionError <= tolerance,
+    isSmooth: isShortStep || predictionError <= tolerance,
     isReachable:
       distance <= (speed + MAX_SPEED_GAIN) * seconds + ROUNDING_TOLERANCE,
   };
