@@ -5,7 +5,7 @@ import {ImportRefusedError} from './ImportRefusedError';
 const MAX_IMPORT_MEGABYTES = 5;
 export const MAX_IMPORT_BYTE_COUNT = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 10_000;
-export const MAX_IMPORT_COLUMN_COUNT = 100;
+const MAX_IMPORT_COLUMN_COUNT = 100;
 
 export const IMPORT_LIMITS_TEXT = `${MAX_IMPORT_MEGABYTES} MB and ${formatInteger(MAX_IMPORT_ROW_COUNT)} rows`;
 const SPLIT_ADVICE = `Import takes up to ${IMPORT_LIMITS_TEXT} at a time. Split the list and import each part.`;

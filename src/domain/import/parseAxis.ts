@@ -33,11 +33,11 @@ function rejectNonNumber(axis: Axis, text: string): never {
       );
 }
 
-/** Returns the block coordinate. `decimalMark` applies only to a value that is valid with both marks. */
+/** Returns the block coordinate. `getDecimalMark` is called only for a value that is valid with both marks. */
 export function parseAxis(
   axis: Axis,
   cell: Cell,
-  decimalMark: DecimalMark | null,
+  getDecimalMark: () => DecimalMark | null,
 ): number {
   if (typeof cell === 'number') {
     return Math.floor(cell);
@@ -51,6 +51,7 @@ export function parseAxis(
   if (pointValue === null || commaValue === null || pointValue === commaValue) {
     return pointValue ?? commaValue ?? rejectNonNumber(axis, text);
   }
+  const decimalMark = getDecimalMark();
   if (decimalMark === null) {
     rejectValue(
       axis,

@@ -16,9 +16,9 @@ import type {DecimalMark} from './values/parseNumber';
 /** The decoder substitutes this for each invalid byte sequence. */
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-export interface RowContext {
+interface RowContext {
   mapping: ColumnMapping;
-  decimalMark: DecimalMark | null;
+  getDecimalMark: () => DecimalMark | null;
   defaultDimension: Dimension;
 }
 
@@ -40,7 +40,7 @@ function assertDecoded(cells: Cell[], mapping: ColumnMapping): void {
   }
 }
 
-function readCoordinates(cells: Cell[], {mapping, decimalMark}: RowContext) {
+function readCoordinates(cells: Cell[], {mapping, getDecimalMark}: RowContext) {
   const axes =
     getAxisCells(cells, mapping) ??
     rejectValue(
@@ -50,11 +50,11 @@ function readCoordinates(cells: Cell[], {mapping, decimalMark}: RowContext) {
       'Write X Y Z or X Z, like 120 64 -340.',
     );
   return {
-    x: parseAxis('x', axes.x, decimalMark),
+    x: parseAxis('x', axes.x, getDecimalMark),
     y: isMissingValue(getCellText(axes.y))
       ? undefined
-      : parseAxis('y', axes.y, decimalMark),
-    z: parseAxis('z', axes.z, decimalMark),
+      : parseAxis('y', axes.y, getDecimalMark),
+    z: parseAxis('z', axes.z, getDecimalMark),
   };
 }
 

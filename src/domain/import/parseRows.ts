@@ -1,6 +1,6 @@
 import type {ImportOptions, ImportPreview} from './importPreview';
 import {getCell, getCellText, type ImportTable} from './importTable';
-import {inferDecimalMark} from './inferDecimalMark';
+import {type DecimalMarkInference, inferDecimalMark} from './inferDecimalMark';
 import {parseRow} from './parseRow';
 import {RowRejectedError} from './RowRejectedError';
 
@@ -9,12 +9,15 @@ export function parseRows(
   table: ImportTable,
   options: ImportOptions,
 ): ImportPreview {
-  const context = {
-    ...options,
-    decimalMark:
-      options.decimalMark ??
-      inferDecimalMark(table, options.mapping).decimalMark,
-  };
+  let inference: DecimalMarkInference | undefined;
+
+  // Inference scans the whole table, and most tables have no ambiguous number.
+  function getDecimalMark() {
+    inference ??= inferDecimalMark(table, options.mapping);
+    return options.decimalMark ?? inference.decimalMark;
+  }
+
+  const context = {...options, getDecimalMark};
   const preview: ImportPreview = {validRows: [], rejectedRows: []};
   for (const row of table.rows) {
     try {

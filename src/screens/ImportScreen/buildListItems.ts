@@ -1,6 +1,6 @@
 import type {RejectedRow, ValidRow} from '@/domain/import/importPreview';
 
-export interface RowSection {
+interface RowSection {
   label: string;
   rows: (ValidRow | RejectedRow)[];
 }

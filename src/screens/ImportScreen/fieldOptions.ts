@@ -11,5 +11,5 @@ export function getFieldLabel(field: ImportField | undefined): string {
 
 export const FIELD_OPTIONS = [...IMPORT_FIELDS, undefined].map(value => ({
   value,
-  label: getFieldLabel(value),
+  label: value === 'coordinates' ? 'X Y Z together' : getFieldLabel(value),
 }));

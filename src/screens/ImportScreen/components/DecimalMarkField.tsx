@@ -34,7 +34,7 @@ export function DecimalMarkField({
         {DECIMAL_MARKS.map(mark => (
           <OptionRow
             key={mark}
-            title={`Block ${formatCoordinate(parseAxis('x', ambiguousText, mark))}`}
+            title={`Block ${formatCoordinate(parseAxis('x', ambiguousText, () => mark))}`}
             subtitle={`The ${separatorName} separates ${ambiguousText.includes(mark) ? 'decimals' : 'thousands'}`}
             isSelected={mark === (options.decimalMark ?? inferredMark)}
             onPress={() => onChange(mark)}

@@ -1,5 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import Files from 'lucide-react-native/icons/files';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -7,7 +8,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {IconCircle} from '@/components/IconCircle';
+import {Notice} from '@/components/Notice';
 import {ScreenFooter} from '@/components/ScreenFooter';
+import {formatByteCount} from '@/domain/backup/formatByteCount';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 import type {StepOf} from '../ImportStep';
@@ -43,8 +46,15 @@ export function RefusedStep({
       <EmptyState
         artwork={<IconCircle icon={icon} tone={tone} size={72} />}
         title={title}
-        message={error.message}
-      />
+        message={error.message}>
+        {document && (
+          <Notice
+            icon={FileText}
+            tone="neutral"
+            message={`${document.fileName} · ${formatByteCount(document.byteCount)}`}
+          />
+        )}
+      </EmptyState>
       <ScreenFooter>
         {document && canRestore && (
           <Button

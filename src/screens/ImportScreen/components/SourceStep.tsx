@@ -1,12 +1,14 @@
 import {useSetAtom} from 'jotai';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Info from 'lucide-react-native/icons/info';
 
 import {toastAtom} from '@/atoms/toast';
 import {Button} from '@/components/Button';
 import {IconCircle} from '@/components/IconCircle';
 import {ListCard} from '@/components/ListCard';
 import {ListRow} from '@/components/ListRow';
+import {Notice} from '@/components/Notice';
 import {ScreenContent} from '@/components/ScreenContent';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {Column} from '@/components/Stack';
@@ -54,7 +56,7 @@ export function SourceStep({
           <ListRow
             aria-label="Choose a file"
             title="Choose a file"
-            subtitle={`CSV or JSON, up to ${IMPORT_LIMITS_TEXT}`}
+            subtitle="CSV, JSON or plain text"
             leading={<IconCircle icon={FileSpreadsheet} />}
             onPress={onPickFile}
           />
@@ -62,7 +64,9 @@ export function SourceStep({
         <Column>
           <S.ListTextField
             label="Or paste text"
-            placeholder={'Home: 120 64 -340\nFortress: -45 80 130 (Nether)'}
+            placeholder={
+              'For example:\nHome: 120 64 -340\nFortress: -45 80 130 (Nether)'
+            }
             multiline
             autoCapitalize="none"
             autoCorrect={false}
@@ -75,6 +79,11 @@ export function SourceStep({
             onPress={appendClipboardText}
           />
         </Column>
+        <Notice
+          icon={Info}
+          tone="neutral"
+          message={`Each location needs a name, X and Z. The rest is optional. Up to ${IMPORT_LIMITS_TEXT} at a time.`}
+        />
       </ScreenContent>
       <ScreenFooter>
         <Button label="Continue" isDisabled={isEmpty} onPress={onSubmitText} />
