@@ -82,6 +82,21 @@ test.each([
   },
 );
 
+test('ignores a non-Latin chat line that ends at an edge in the scenery', async () => {
+  const text = `база: ${VALUES}`;
+  const width = getTextBounds('chat', text).right + 6;
+  const image = drawScreenshot('chat', [text], {
+    drawScenery: scenery =>
+      fillRectangle(
+        scenery,
+        {left: 0, top: 0, width, height: scenery.height},
+        [30, 30, 30],
+      ),
+  });
+
+  expect(await readOverlayText(image)).toBe('');
+});
+
 test('ignores the right player of a split screen', async () => {
   const image = drawScreenshot('bedrock', [' '.repeat(60) + POSITION]);
 

@@ -1,7 +1,7 @@
 import type {RgbaImage} from '@/models/rgbaImage';
 
-import {sampleCells, shiftGrid} from './cellGrid';
-import {getCursorAfter, type GlyphMatch} from './matchGlyph';
+import {shiftGrid} from './cellGrid';
+import {isAtPanelEdge} from './isAtPanelEdge';
 import {countBlankColumnsBefore, isFollowedByPadding} from './textBoundaries';
 import {containsWord, findSpan, type TextLine, type TextSpan} from './textLine';
 
@@ -37,8 +37,6 @@ const MAX_LABEL_GAP_CELLS = 8;
 /** A view that starts further right belongs to the second player of a split screen. */
 const MAX_VIEW_LEFT_RATIO = 1 / 3;
 const PADDING_COLUMN_COUNT = 2;
-const SCENERY_OFFSET_CELLS = 4;
-const MIN_SCENERY_TO_PANEL_RATIO = 2;
 
 /** Whether `prefix` is one of LATIN_LABELS, which may be cut or have unmatched letters. */
 function isLatinLabel(prefix: string): boolean {
@@ -48,20 +46,6 @@ function isLatinLabel(prefix: string): boolean {
   }
   const pattern = new RegExp(`${text.replace(/\W+/g, '.*')}$`);
   return LATIN_LABELS.some(label => pattern.test(label));
-}
-
-/** Whether the translucent dark panel behind the text visibly ends after `match`. */
-function isAtPanelEdge(image: RgbaImage, match: GlyphMatch): boolean {
-  const padding = getCursorAfter(match, 1);
-  const scenery = sampleCells(
-    image,
-    shiftGrid(padding, SCENERY_OFFSET_CELLS),
-    1,
-  );
-  return sampleCells(image, padding, 1).every(
-    (brightness, rowIndex) =>
-      (scenery[rowIndex] ?? 0) > (brightness + 1) * MIN_SCENERY_TO_PANEL_RATIO,
-  );
 }
 
 /**
