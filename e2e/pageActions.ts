@@ -66,3 +66,15 @@ export async function captureState(
   await getVisibleText(page, text).waitFor();
   await captureScreen(page, name);
 }
+
+/** Presses the button that opens a picker, and picks `file`. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string | RegExp,
+  file: {name: string; mimeType: string; buffer: Buffer},
+) {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await pressButtons(page, buttonName);
+  const chooser = await chooserPromise;
+  await chooser.setFiles(file);
+}

@@ -1,3 +1,4 @@
+import type {FileSystem} from '@/services/FileSystem';
 import type {Services} from '@/services/Services';
 
 import {createMemoryFileSystem} from '../../test/fakes/createMemoryFileSystem';
@@ -5,8 +6,11 @@ import {createMemoryKeyValueStore} from '../../test/fakes/createMemoryKeyValueSt
 import {seedStorage} from '../data/seedStorage';
 import {queryParameters} from '../queryParameters';
 import {loadPersistentMap} from './loadPersistentMap';
+import {simulateStorageCondition} from './simulateStorageCondition';
 
 const SEEDED_FLAG_KEY = 'wayblock-seeded';
+const SLOW_LATENCY_MS = 300;
+const TEMPORARY_PATH_PATTERN = /^\/cache\/|\.tmp$/;
 const objectUrls = new WeakMap<Uint8Array, string>();
 
 function getObjectUrl(bytes: Uint8Array = new Uint8Array()): string {
@@ -16,17 +20,39 @@ function getObjectUrl(bytes: Uint8Array = new Uint8Array()): string {
   return url;
 }
 
-/** `?data=NAME` replaces the stored data. `?storage=full` fails every key-value write. */
+/** Reads and appends yield to the event loop, as native calls do. */
+function createPreviewFileSystem(
+  files: Map<string, Uint8Array>,
+  latencyMs: number,
+): FileSystem {
+  const fileSystem = createMemoryFileSystem(files);
+  const waitForLatency = () =>
+    new Promise<void>(resolve => setTimeout(resolve, latencyMs));
+  return {
+    ...fileSystem,
+    readBase64: (path, range) =>
+      waitForLatency().then(() => fileSystem.readBase64(path, range)),
+    appendBase64: (path, base64) =>
+      waitForLatency().then(() => fileSystem.appendBase64(path, base64)),
+    getFileUri: path => getObjectUrl(files.get(path)),
+  };
+}
+
+/** `?data=NAME` replaces the stored data. `?storage=full|slow|lost|unreadable|newer` can be repeated. */
 export async function createPreviewStorage(): Promise<
   Pick<Services, 'keyValueStore' | 'fileSystem'>
 > {
   const values = await loadPersistentMap<string>('values');
-  const files = await loadPersistentMap<Uint8Array>('files');
+  const files = await loadPersistentMap<Uint8Array>(
+    'files',
+    path => !TEMPORARY_PATH_PATTERN.test(path),
+  );
+  const conditions = queryParameters.getAll('storage');
   const keyValueStore = createMemoryKeyValueStore(values);
-  const fileSystem = {
-    ...createMemoryFileSystem(files),
-    getFileUri: (path: string) => getObjectUrl(files.get(path)),
-  };
+  const fileSystem = createPreviewFileSystem(
+    files,
+    conditions.includes('slow') ? SLOW_LATENCY_MS : 0,
+  );
 
   const isFirstVisit = localStorage.getItem(SEEDED_FLAG_KEY) === null;
   if (isFirstVisit || queryParameters.has('data')) {
@@ -39,10 +65,8 @@ export async function createPreviewStorage(): Promise<
     );
     localStorage.setItem(SEEDED_FLAG_KEY, 'true');
   }
-  if (queryParameters.get('storage') === 'full') {
-    keyValueStore.setString = key => {
-      throw new Error(`ENOSPC: cannot write key "${key}"`);
-    };
+  for (const condition of conditions) {
+    await simulateStorageCondition({keyValueStore, fileSystem}, condition);
   }
   return {keyValueStore, fileSystem};
 }

@@ -10,7 +10,7 @@ export const StatusCard = styled(Card)`
 
 export const CountTile = styled.View`
   flex-grow: 1;
-  min-width: 40%;
+  flex-basis: 40%;
   padding: 10px 16px;
   border-radius: ${RADII.field}px;
   background-color: ${({theme}) => theme.colors.surface};

@@ -165,6 +165,23 @@ describe('restoring', () => {
     expect(getStoredDatabase(services)).toEqual(DATABASE);
   });
 
+  test('opens a document from Import without picking it again', async () => {
+    services = await renderApp(undefined, await createDevice(DATABASE));
+    await offerDocument(services, await createBackupText(services));
+
+    for (const buttonName of [
+      'Menu',
+      'Import',
+      /^Choose a file/,
+      'Restore instead',
+    ]) {
+      await pressButton(buttonName);
+    }
+
+    expectText('Replace all');
+    expect(services.documentPicker.pickDocument).toHaveBeenCalledTimes(1);
+  });
+
   test.each(['Cancel', 'Back'])(
     '%s deletes the images that were read',
     async buttonName => {

@@ -1,6 +1,8 @@
 import {CommonActions} from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
 import {match} from 'ts-pattern';
 
+import {IconButton} from '@/components/IconButton';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import type {ScreenProps} from '@/navigation/ScreenParams';
@@ -29,7 +31,11 @@ export function BackupsScreen({navigation, route}: ScreenProps<'Backups'>) {
 
   return (
     <ScreenLayout>
-      <ScreenHeader title="Backups" />
+      <ScreenHeader title="Backups">
+        {flow.step.name === 'contents' && (
+          <IconButton icon={X} label="Cancel" onPress={flow.closeStep} />
+        )}
+      </ScreenHeader>
       {match(flow.step)
         .with({name: 'overview'}, () => (
           <BackupsOverview
@@ -44,11 +50,7 @@ export function BackupsScreen({navigation, route}: ScreenProps<'Backups'>) {
           <WrittenBackup step={step} onClose={flow.closeStep} />
         ))
         .with({name: 'contents'}, step => (
-          <BackupContents
-            step={step}
-            onClose={flow.closeStep}
-            onRestored={handleRestored}
-          />
+          <BackupContents step={step} onRestored={handleRestored} />
         ))
         .with({name: 'restored'}, ({message}) => (
           <RestoreSuccess message={message} />

@@ -6,7 +6,6 @@ import {databaseAtom} from '@/atoms/database';
 import {Button} from '@/components/Button';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {Row} from '@/components/Stack';
-import {TextButton} from '@/components/TextButton';
 import {useSingleSubmit} from '@/hooks/useSingleSubmit';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import type {RestoreMode} from '@/models/backup';
@@ -19,13 +18,12 @@ import {
   describeRestoreResult,
 } from '../restoreText';
 
-interface BackupContentsProps extends StepProps<'contents'> {
+interface BackupContentsProps extends Pick<StepProps<'contents'>, 'step'> {
   onRestored: (message: string) => void;
 }
 
 export function BackupContents({
   step: {backup, fileName},
-  onClose,
   onRestored,
 }: BackupContentsProps) {
   const store = useStore();
@@ -66,7 +64,6 @@ export function BackupContents({
             />
           </Row>
         )}
-        <TextButton label="Cancel" onPress={onClose} />
       </ScreenFooter>
       <ConfirmSheet
         isVisible={modeToConfirm === 'replaceAll'}

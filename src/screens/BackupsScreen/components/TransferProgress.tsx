@@ -1,6 +1,5 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import {useEffect} from 'react';
 
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
@@ -8,7 +7,7 @@ import {EmptyState} from '@/components/EmptyState';
 import {IconCircle} from '@/components/IconCircle';
 import {ProgressBar} from '@/components/ProgressBar';
 import {ScreenFooter} from '@/components/ScreenFooter';
-import {useServices} from '@/services/ServicesContext';
+import {useWakeLock} from '@/hooks/useWakeLock';
 
 import type {StepProps} from '../BackupsStep';
 
@@ -26,14 +25,10 @@ const TRANSFERS = {
 };
 
 export function TransferProgress({step, onClose}: StepProps<'progress'>) {
-  const {wakeLock} = useServices();
   const {icon, title, message} = TRANSFERS[step.kind];
 
   // The screen timeout would suspend the app during a long transfer.
-  useEffect(() => {
-    wakeLock.acquireLock();
-    return () => wakeLock.releaseLock();
-  }, [wakeLock]);
+  useWakeLock(true);
 
   return (
     <>

@@ -1,7 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
-import FileArchive from 'lucide-react-native/icons/file-archive';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -12,9 +11,9 @@ import {IconCircle} from '@/components/IconCircle';
 import {Notice} from '@/components/Notice';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {Row} from '@/components/Stack';
-import {formatByteCount} from '@/domain/backup/formatByteCount';
 import {formatCount} from '@/domain/format/numbers';
 
+import {BackupFileCard} from './BackupFileCard';
 import type {StepProps} from '../BackupsStep';
 import {useBackupExport} from '../useBackupExport';
 
@@ -58,11 +57,7 @@ export function WrittenBackup({step: {file}, onClose}: StepProps<'written'>) {
         artwork={<IconCircle icon={icon} tone={tone} size={72} />}
         title={title}
         message={message}>
-        <Notice
-          icon={FileArchive}
-          tone="neutral"
-          message={`${file.fileName}\n${formatByteCount(file.byteCount)}`}
-        />
+        <BackupFileCard file={file} />
         {file.missingImageCount > 0 && (
           <Notice
             icon={ImageOff}

@@ -1,4 +1,5 @@
 import {useAtomValue, useSetAtom} from 'jotai';
+import Clock from 'lucide-react-native/icons/clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import {databaseAtom} from '@/atoms/database';
@@ -6,6 +7,7 @@ import {storageStateAtom} from '@/atoms/storageState';
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {IconCircle} from '@/components/IconCircle';
+import {Notice} from '@/components/Notice';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {describeRecordCounts} from '@/domain/backup/describeRecordCounts';
 import {formatAge} from '@/domain/format/formatAge';
@@ -23,8 +25,12 @@ export function RecoveryNotice({
       <EmptyState
         artwork={<IconCircle icon={ShieldCheck} tone="success" size={72} />}
         title="Your worlds were recovered"
-        message={`Wayblock’s data was damaged, so it brought back ${counts} from a safety copy made ${age}. Anything you changed after that is missing.`}
-      />
+        message={`Wayblock’s data was damaged. Its safety copy brought back ${counts}.`}>
+        <Notice
+          icon={Clock}
+          message={`The copy was made ${age}. Anything you changed later is missing.`}
+        />
+      </EmptyState>
       <ScreenFooter>
         <Button
           label="Continue"

@@ -4,6 +4,7 @@ import {lastBackupAtAtom} from '@/atoms/database';
 import {AppText} from '@/components/AppText';
 import {IsometricScene} from '@/components/artwork/IsometricScene';
 import type {Scene} from '@/components/artwork/scenes';
+import {EmptyState} from '@/components/EmptyState';
 import {Column} from '@/components/Stack';
 import {formatAge} from '@/domain/format/formatAge';
 import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
@@ -17,23 +18,32 @@ const STOREHOUSE_SCENE: Scene = [
   'rrr. r... r... ....',
 ];
 
-export function BackupStatusCard({hasWorlds}: {hasWorlds: boolean}) {
+export function NothingToBackUp() {
+  const artworkSize = useIsCompactScreen() ? 140 : 200;
+  return (
+    <EmptyState
+      artwork={<IsometricScene scene={STOREHOUSE_SCENE} size={artworkSize} />}
+      title="Nothing to back up yet"
+      message="Create a world first. Coming from another phone? Restore its backup file here."
+    />
+  );
+}
+
+export function LastBackupCard() {
   const lastBackupAt = useAtomValue(lastBackupAtAtom);
-  const artworkSize = useIsCompactScreen() ? 72 : 160;
-  const savedTitle = lastBackupAt
-    ? `Last saved ${formatAge(lastBackupAt, Date.now())}`
-    : 'No backup saved yet';
+  const artworkSize = useIsCompactScreen() ? 64 : 160;
   return (
     <S.StatusCard>
       <IsometricScene scene={STOREHOUSE_SCENE} size={artworkSize} />
       <Column $gap={4}>
         <AppText role="heading" variant="title" align="center">
-          {hasWorlds ? savedTitle : 'Nothing to back up yet'}
+          {lastBackupAt
+            ? `Last saved ${formatAge(lastBackupAt, Date.now())}`
+            : 'No backup saved yet'}
         </AppText>
         <AppText variant="secondary" color="secondaryText" align="center">
-          {hasWorlds
-            ? 'Your worlds aren’t in your phone’s cloud backup. A backup file is their only copy, so keep one off this phone.'
-            : 'Create a world first. Coming from another phone? Restore its backup file here.'}
+          Your worlds aren’t in your phone’s cloud backup. A backup file is
+          their only copy, so keep one off this phone.
         </AppText>
       </Column>
     </S.StatusCard>
