@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 import {type LocationFields, locationFieldsSchema} from '@/models/location';
 import {MAX_TAG_LENGTH} from '@/models/tag';
 
@@ -5,9 +7,12 @@ import {rejectValue} from './RowRejectedError';
 
 const SWAP_ADVICE = 'If this is Z, swap Y and Z when you match the columns.';
 
+/** Compiled because validation is otherwise half of the time spent on a row. */
+const compiledSchema = z.compile(locationFieldsSchema);
+
 /** Applies the limits of the data model, and rejects the row for the first field that exceeds one. */
 export function validateFields(fields: LocationFields): LocationFields {
-  const result = locationFieldsSchema.safeParse(fields);
+  const result = compiledSchema.safeParse(fields);
   if (result.success) {
     return result.data;
   }
