@@ -5,6 +5,9 @@ const {execFileSync} = require('node:child_process');
 const {mkdirSync, readFileSync, statSync} = require('node:fs');
 const path = require('node:path');
 
+const licenses = require('../src/assets/licenses.json');
+
+const PACKAGE_NAME_PATTERN = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 const DEVELOPMENT_PREFIXES = ['dev/', 'test/', 'e2e/', 'bench/'];
 const FORBIDDEN_PREFIXES = {
   android: [
@@ -64,6 +67,18 @@ function checkModules() {
   );
 }
 
+function checkLicenses() {
+  const {sources} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const packageNames = new Set(
+    sources.flatMap(source => PACKAGE_NAME_PATTERN.exec(source)?.[1] ?? []),
+  );
+  licenses.forEach(({name}) => packageNames.delete(name));
+  assert(
+    packageNames.size === 0,
+    `Add ${[...packageNames].join(', ')} to scripts/indirectPackagePaths.ts, then run npm run licenses`,
+  );
+}
+
 function compileBytecode() {
   execFileSync(
     HERMESC_PATH,
@@ -74,5 +89,6 @@ function compileBytecode() {
 
 buildBundle();
 checkModules();
+checkLicenses();
 compileBytecode();
 console.log(`${bytecodePath}: ${statSync(bytecodePath).size} bytes`);
