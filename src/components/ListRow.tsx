@@ -15,6 +15,7 @@ interface ListRowProps extends Pick<
 > {
   title: string;
   titleColor?: ColorName;
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** Right-aligned secondary text. */
   value?: string;
@@ -27,6 +28,7 @@ interface ListRowProps extends Pick<
 export function ListRow({
   title,
   titleColor,
+  maxTitleLineCount,
   subtitle,
   value,
   leading,
@@ -39,8 +41,11 @@ export function ListRow({
   const content = (
     <Container $gap={12}>
       {leading}
-      <Column $fill>
-        <AppText color={titleColor} weight={subtitle ? 'semiBold' : 'medium'}>
+      <Titles $fill>
+        <AppText
+          color={titleColor}
+          numberOfLines={maxTitleLineCount}
+          weight={subtitle ? 'semiBold' : 'medium'}>
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -48,7 +53,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
-      </Column>
+      </Titles>
       {value !== undefined && (
         <Value color="secondaryText" numberOfLines={1}>
           {value}
@@ -70,6 +75,11 @@ export function ListRow({
 const Container = styled(Row)`
   min-height: 52px;
   padding: 10px 0;
+`;
+
+/** The minimum width truncates a long value before it breaks a word of the title. */
+const Titles = styled(Column)`
+  min-width: 30%;
 `;
 
 const Value = styled(AppText)`

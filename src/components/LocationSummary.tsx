@@ -8,7 +8,7 @@ import {CategoryIcon} from './CategoryIcon';
 import {DimensionBadge} from './DimensionBadge';
 import {Column, Row} from './Stack';
 
-const EN_SPACE = '\u2002';
+const COORDINATE_SEPARATOR = ' \u2002';
 
 interface LocationSummaryProps {
   location: Omit<LocationFields, 'biome' | 'notes'>;
@@ -24,14 +24,16 @@ export function LocationSummary({location, caption}: LocationSummaryProps) {
       <CategoryIcon category={category} />
       <Column $fill $gap={1}>
         <Line>
-          <AppText weight="semiBold" numberOfLines={2}>
-            {name}
-          </AppText>
+          <Column $fill>
+            <AppText weight="semiBold" numberOfLines={2}>
+              {name}
+            </AppText>
+          </Column>
           <DimensionBadge dimension={dimension} />
         </Line>
         <Line $wrap>
           <AppText variant="caption" color="secondaryText" isTabular>
-            {[x, y, z].map(formatCoordinate).join(EN_SPACE)}
+            {[x, y, z].map(formatCoordinate).join(COORDINATE_SEPARATOR)}
           </AppText>
           {caption !== undefined && (
             <AppText variant="caption" color="secondaryText">

@@ -41,6 +41,11 @@ export const Handle = styled.View`
   background-color: ${({theme}) => theme.colors.border};
 `;
 
+export const Heading = styled.View`
+  flex: 1;
+  padding: 4px 0;
+`;
+
 export const Body = styled.ScrollView.attrs({
   alwaysBounceVertical: false,
   keyboardShouldPersistTaps: 'handled',

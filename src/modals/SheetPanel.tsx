@@ -12,7 +12,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 
 import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
-import {Column, Row} from '@/components/Stack';
+import {Row} from '@/components/Stack';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 
 import * as S from './BottomSheet.style';
@@ -75,16 +75,16 @@ export function SheetPanel({
           <S.Handle />
           <Row $gap={12}>
             {leading}
-            <Column $fill>
+            <S.Heading>
               <AppText role="heading" variant="title" numberOfLines={2}>
                 {title}
               </AppText>
               {subtitle !== undefined && (
-                <AppText variant="secondary" color="secondaryText">
+                <AppText variant="caption" color="secondaryText">
                   {subtitle}
                 </AppText>
               )}
-            </Column>
+            </S.Heading>
             <IconButton
               icon={X}
               label="Dismiss"

@@ -3,7 +3,7 @@ import type {HorizontalPoint, WorldPoint} from '@/models/coordinates';
 import type {Dimension} from '@/models/dimension';
 
 import {fitViewport} from './fitViewport';
-import type {RouteLeg} from './routeLeg';
+import {listRoutePoints, type RouteLeg} from './routeLeg';
 import type {ScreenSize, Viewport} from './viewport';
 
 const INITIAL_SPAN_BLOCKS = 1024;
@@ -36,10 +36,7 @@ export function getInitialViewport(
   size: ScreenSize,
   subject: MapSubject,
 ): Viewport {
-  const [firstPoint, ...otherPoints] = subject.routeLegs.flatMap(leg => [
-    leg.start,
-    leg.end,
-  ]);
+  const [firstPoint, ...otherPoints] = listRoutePoints(subject.routeLegs);
   if (firstPoint) {
     return fitViewport(
       size,

@@ -8,6 +8,10 @@ export interface RouteLeg {
   end: WorldPoint;
 }
 
+export function listRoutePoints(legs: RouteLeg[]): WorldPoint[] {
+  return legs.flatMap(leg => [leg.start, leg.end]);
+}
+
 /**
  * Projects the part of leg that is nearest to the screen. An entire leg can be
  * billions of points long, and 32-bit floats would then displace the line.

@@ -5,6 +5,7 @@ import {
 
 export const MIN_SPAN_BLOCKS = 1;
 export const MAX_SPAN_BLOCKS = 4096;
+export const ZOOM_STEP_FACTOR = 2;
 
 /** In points from the top left corner of the map. */
 export interface ScreenPoint {

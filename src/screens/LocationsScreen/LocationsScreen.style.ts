@@ -14,6 +14,8 @@ export const ListHeader = styled.View`
   padding: 8px 0 12px;
 `;
 
+export const emptyListStyle = {paddingTop: 24};
+
 export const RowContent = styled.View`
   padding: 0 ${SCREEN_PADDING}px;
   background-color: ${({theme}) => theme.colors.surface};

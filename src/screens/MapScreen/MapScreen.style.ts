@@ -1,6 +1,8 @@
 import Animated from 'react-native-reanimated';
 import styled from 'styled-components/native';
 
+import type {Dimension} from '@/models/dimension';
+import {getMapColors} from '@/theme/mapColors';
 import {MIN_TOUCH_SIZE, RADII, SCREEN_PADDING} from '@/theme/metrics';
 
 /** The title row and the filter chips, which cover the top of the map. */
@@ -45,6 +47,15 @@ export const SummaryCard = styled(FloatingCard)`
 
 export const PromptCard = styled(FloatingCard)`
   padding: 0 14px;
+`;
+
+/** The translucent background keeps the scale bar legible above a marker. */
+export const ScaleContainer = styled.View<{$dimension: Dimension}>`
+  align-self: flex-start;
+  margin-left: -6px;
+  padding: 2px 6px;
+  border-radius: 8px;
+  background-color: ${({theme, $dimension}) => `${getMapColors(theme, $dimension).ground}D9`};
 `;
 
 export const ScaleLine = styled(Animated.View)`

@@ -15,7 +15,6 @@ import {LocationSheet} from './components/LocationSheet';
 import {MapFilterSummary} from './components/MapFilterSummary';
 import {MapPrompts} from './components/MapPrompts';
 import {MapSurface} from './components/MapSurface';
-import {NearestLocationPrompt} from './components/NearestLocationPrompt';
 import {ViewportStatus} from './components/ViewportStatus';
 import {ZoomControls} from './components/ZoomControls';
 import * as S from './MapScreen.style';
@@ -31,10 +30,7 @@ export function MapScreen({route}: ScreenProps<'Map'>) {
   const {content, filterControls} = map;
   const camera = useMapCamera(map);
   const actions = useMapActions(map, camera);
-  const visibleClusters = useVisibleClusters(
-    content.locations,
-    camera.restingViewport,
-  );
+  const visibleClusters = useVisibleClusters(content, camera.restingViewport);
   const [isEditingPosition, setIsEditingPosition] = useState(false);
   const [sheetHeight, setSheetHeight] = useState(0);
   const bottomPadding = useBottomPadding();
@@ -63,16 +59,12 @@ export function MapScreen({route}: ScreenProps<'Map'>) {
         <ZoomControls camera={camera} />
       </S.TopControls>
       <S.BottomControls style={{paddingBottom}}>
-        <ViewportStatus camera={camera} />
-        {!hasSelection && visibleClusters.length === 0 && (
-          <NearestLocationPrompt
-            locations={content.locations}
-            camera={camera}
-          />
-        )}
+        <ViewportStatus camera={camera} dimension={content.dimension} />
         {!hasSelection && (
           <MapPrompts
             map={map}
+            camera={camera}
+            hasVisibleMarkers={visibleClusters.length > 0}
             onEditPosition={() => setIsEditingPosition(true)}
           />
         )}

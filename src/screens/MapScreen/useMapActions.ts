@@ -53,6 +53,7 @@ export function useMapActions(map: MapState, camera: MapCamera) {
       facingDeg: null,
       biome: null,
     };
+    map.setSelectedLocation(null);
     navigation.navigate('LocationForm', {
       worldId: map.worldId,
       prefill: {reading},

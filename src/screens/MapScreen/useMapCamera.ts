@@ -1,4 +1,5 @@
 import {useEffect, useMemo, useState} from 'react';
+import type {LayoutChangeEvent} from 'react-native';
 import {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -36,6 +37,13 @@ export function useMapCamera({
     setRestingViewport(initialViewport);
   }, [viewport, initialViewport]);
 
+  // A screen that is hidden under another can report an empty layout.
+  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
+    if (layout.width > 0) {
+      setSize(layout);
+    }
+  }
+
   function finishMovement() {
     'worklet';
     scheduleOnRN(setRestingViewport, viewport.get());
@@ -56,7 +64,7 @@ export function useMapCamera({
   return {
     viewport,
     restingViewport,
-    setSize,
+    handleLayout,
     finishMovement,
     animateViewport,
     recenterViewport,

@@ -12,6 +12,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {
   convertToWorld,
   panViewport,
+  ZOOM_STEP_FACTOR,
   zoomAboutPoint,
 } from '@/domain/map/viewport';
 import type {HorizontalPoint} from '@/models/coordinates';
@@ -21,6 +22,7 @@ import {CAMERA_ANIMATION_MS, type MapCamera} from './useMapCamera';
 /** A cubic ease-out starts at three times its mean speed, which then equals the release velocity. */
 const INERTIA_SECONDS = CAMERA_ANIMATION_MS / 1000 / 3;
 const MAX_TAP_DISTANCE = 10;
+const MAX_DOUBLE_TAP_DISTANCE = 30;
 
 interface MapGestureHandlers {
   onTap: (point: HorizontalPoint) => void;
@@ -59,6 +61,13 @@ export function useMapGestures(
     onActivate: event =>
       scheduleOnRN(onTap, convertToWorld(viewport.get(), event)),
   });
+  const doubleTap = useTapGesture({
+    testID: 'map-double-tap',
+    numberOfTaps: 2,
+    maxDistance: MAX_DOUBLE_TAP_DISTANCE,
+    onActivate: event =>
+      animateViewport(zoomAboutPoint(viewport.get(), ZOOM_STEP_FACTOR, event)),
+  });
   const longPress = useLongPressGesture({
     testID: 'map-long-press',
     onActivate: event =>
@@ -67,6 +76,7 @@ export function useMapGestures(
   return useCompetingGestures(
     useSimultaneousGestures(pan, pinch),
     longPress,
-    tap,
+    // A single tap does not wait for the double tap to fail.
+    useSimultaneousGestures(tap, doubleTap),
   );
 }

@@ -6,10 +6,11 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {useTheme} from 'styled-components/native';
 
 import {isLayoutStale} from '@/domain/map/isLayoutStale';
+import type {MapContent} from '@/domain/map/mapContent';
 import type {Dimension} from '@/models/dimension';
 import {FONTS, MAX_FONT_SCALE} from '@/theme/typography';
 
-import {buildScene, type MapContent, type MapScene} from './drawing/buildScene';
+import {buildScene, type MapScene} from './drawing/buildScene';
 import {createMapAssets} from './drawing/createMapAssets';
 import type {MapCamera} from './useMapCamera';
 

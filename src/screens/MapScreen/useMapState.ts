@@ -1,10 +1,11 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 
 import {
   EMPTY_FILTER,
   filterLocations,
+  type LocationFilter,
 } from '@/domain/locations/filterLocations';
+import type {MapContent} from '@/domain/map/mapContent';
 import type {RouteLeg} from '@/domain/map/routeLeg';
 import {useLocationFilter} from '@/hooks/useLocationFilter';
 import {usePlayerPosition} from '@/hooks/usePlayerPosition';
@@ -12,8 +13,6 @@ import {useWorldLocations} from '@/hooks/useWorldLocations';
 import {DIMENSIONS} from '@/models/dimension';
 import type {Location} from '@/models/location';
 import type {ScreenParams} from '@/navigation/ScreenParams';
-
-import type {MapContent} from './drawing/buildScene';
 
 const NO_ROUTE_LEGS: RouteLeg[] = [];
 
@@ -62,14 +61,10 @@ export function useMapState({
     [dimension, locations, selectedLocation, player, routeLegs],
   );
 
-  // The selection ends when a filter sheet or another screen opens.
-  const isEditingFilter = filterControls.editedProperty !== null;
-  useFocusEffect(
-    useCallback(
-      () => (isEditingFilter ? undefined : () => setSelectedLocation(null)),
-      [isEditingFilter],
-    ),
-  );
+  function updateFilter(changes: Partial<LocationFilter>) {
+    setSelectedLocation(null);
+    filterControls.updateFilter(changes);
+  }
 
   return {
     worldId,
@@ -79,7 +74,11 @@ export function useMapState({
     otherRouteDimension: allRouteLegs
       .map(leg => leg.start.dimension)
       .find(legDimension => legDimension !== dimension),
-    filterControls: {...filterControls, filter: {...filter, dimension}},
+    filterControls: {
+      ...filterControls,
+      filter: {...filter, dimension},
+      updateFilter,
+    },
     setSelectedLocation,
   };
 }

@@ -52,6 +52,7 @@ export function LocationList({list, header}: LocationListProps) {
         ) : null
       }
       ListEmptyComponent={<NoMatchState list={list} />}
+      ListEmptyComponentStyle={S.emptyListStyle}
       contentContainerStyle={{paddingHorizontal: SCREEN_PADDING, paddingBottom}}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"

@@ -49,6 +49,7 @@ export const LocationRow = memo(
     const navigation = useAppNavigation();
     const deleteLocation = useSetAtom(deleteLocationAtom);
     const params = {locationId: location.id};
+    const openDetail = () => navigation.navigate('LocationDetail', params);
     const distance = calculateDistance?.(location);
     const distanceText = distance
       ? formatLocationDistance(distance)
@@ -83,7 +84,7 @@ export const LocationRow = memo(
               onAccessibilityAction={({nativeEvent: {actionName}}) =>
                 actions.find(({label}) => label === actionName)?.onPress()
               }
-              onPress={() => navigation.navigate('LocationDetail', params)}>
+              onPress={swipeProps.isSwiped ? undefined : openDetail}>
               <LocationSummary location={location} caption={distanceText} />
             </Touchable>
           </S.RowContent>

@@ -5,6 +5,7 @@ import {CategoryIcon} from '@/components/CategoryIcon';
 import {Row} from '@/components/Stack';
 import {formatCoordinates} from '@/domain/format/numbers';
 import {formatRelativePosition} from '@/domain/map/formatRelativePosition';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import {BottomSheet} from '@/modals/BottomSheet';
 import type {HorizontalPoint} from '@/models/coordinates';
 import type {Location} from '@/models/location';
@@ -18,11 +19,11 @@ interface LocationSheetProps {
   onHeightChange: (height: number) => void;
 }
 
-function formatSubtitle(location: Location, player: HorizontalPoint | null) {
+function listDetails(location: Location, player: HorizontalPoint | null) {
   const coordinates = formatCoordinates(location);
   return player
-    ? `${coordinates} · ${formatRelativePosition(player, location)}`
-    : coordinates;
+    ? [coordinates, formatRelativePosition(player, location)]
+    : [coordinates];
 }
 
 export function LocationSheet({
@@ -32,6 +33,7 @@ export function LocationSheet({
   onHeightChange,
 }: LocationSheetProps) {
   const navigation = useAppNavigation();
+  const separator = useIsCompactScreen() ? '\n' : ' · ';
 
   function openScreen(screenName: 'LocationDetail' | 'Navigate') {
     if (location) {
@@ -45,7 +47,9 @@ export function LocationSheet({
       isVisible={location !== null}
       hasBackdrop={false}
       title={location?.name ?? ''}
-      subtitle={location ? formatSubtitle(location, player) : undefined}
+      subtitle={
+        location ? listDetails(location, player).join(separator) : undefined
+      }
       leading={
         location && <CategoryIcon category={location.category} size={48} />
       }

@@ -11,9 +11,9 @@ import {useDerivedValue} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from 'styled-components/native';
 
+import type {MapContent} from '@/domain/map/mapContent';
 import {getMapColors} from '@/theme/mapColors';
 
-import type {MapContent} from '../drawing/buildScene';
 import {drawScene} from '../drawing/drawScene';
 import {HEADER_HEIGHT} from '../MapScreen.style';
 import type {MapCamera} from '../useMapCamera';

@@ -9,19 +9,31 @@ import {TextButton} from '@/components/TextButton';
 import {DIMENSION_LABELS} from '@/models/dimension';
 import {DIMENSION_TONES} from '@/theme/tones';
 
+import {NearestLocationPrompt} from './NearestLocationPrompt';
 import * as S from '../MapScreen.style';
+import type {MapCamera} from '../useMapCamera';
 import type {MapState} from '../useMapState';
 
 interface MapPromptsProps {
   map: MapState;
+  camera: MapCamera;
+  hasVisibleMarkers: boolean;
   onEditPosition: () => void;
 }
 
-/** Explains an empty dimension, a route in another dimension and a missing position. */
-export function MapPrompts({map, onEditPosition}: MapPromptsProps) {
+/** Explains an empty view or dimension, a route in another dimension and a missing position. */
+export function MapPrompts({
+  map,
+  camera,
+  hasVisibleMarkers,
+  onEditPosition,
+}: MapPromptsProps) {
   const {content, otherRouteDimension, filterControls} = map;
   return (
     <>
+      {!hasVisibleMarkers && content.routeLegs.length === 0 && (
+        <NearestLocationPrompt locations={content.locations} camera={camera} />
+      )}
       {map.unfilteredCount === 0 && (
         <S.PromptCard>
           <ListRow

@@ -1,13 +1,13 @@
 import {GestureDetector} from 'react-native-gesture-handler';
 
-import {type Cluster, clusterLocations} from '@/domain/map/clusterLocations';
+import type {Cluster} from '@/domain/map/clusterLocations';
 import {findNearestPoint} from '@/domain/map/findNearestPoint';
+import {clusterContent, type MapContent} from '@/domain/map/mapContent';
 import {getPointsPerBlock} from '@/domain/map/viewport';
 import type {HorizontalPoint} from '@/models/coordinates';
 
 import {AccessibleMarkers} from './AccessibleMarkers';
 import {MapCanvas} from './MapCanvas';
-import type {MapContent} from '../drawing/buildScene';
 import * as S from '../MapScreen.style';
 import type {MapCamera} from '../useMapCamera';
 import {useMapGestures} from '../useMapGestures';
@@ -35,16 +35,14 @@ export function MapSurface({
   // visibleClusters is out of date for a tap that lands during a movement.
   function handleTap(point: HorizontalPoint) {
     const viewport = camera.viewport.get();
-    const clusters = clusterLocations(content.locations, viewport);
+    const clusters = clusterContent(content, viewport);
     const maxDistance = TAP_RADIUS / getPointsPerBlock(viewport);
     onPress(findNearestPoint(clusters, point, maxDistance));
   }
 
   const gesture = useMapGestures(camera, {onTap: handleTap, onLongPress});
   return (
-    <S.Layer
-      testID="map"
-      onLayout={event => camera.setSize(event.nativeEvent.layout)}>
+    <S.Layer testID="map" onLayout={camera.handleLayout}>
       <GestureDetector gesture={gesture}>
         <S.Layer collapsable={false}>
           <MapCanvas content={content} camera={camera} />

@@ -35,6 +35,7 @@ export function NearestLocationPrompt({
       <ListRow
         aria-label={`Show nearest: ${name}, ${relativePosition}`}
         title={name}
+        maxTitleLineCount={1}
         subtitle={`Nearest · ${relativePosition}`}
         leading={
           <View style={{transform: [{rotate: `${headingDeg}deg`}]}}>

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import {useAnimatedReaction, useAnimatedStyle} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
@@ -30,9 +29,9 @@ export function ScaleBar({camera}: {camera: MapCamera}) {
   );
 
   return (
-    <View>
+    <>
       <AppText variant="caption">{formatScaleDistance(distance)}</AppText>
       <S.ScaleLine style={lineStyle} />
-    </View>
+    </>
   );
 }

@@ -1,10 +1,12 @@
-import {type AccessibilityActionEvent, View} from 'react-native';
+import type {AccessibilityActionEvent} from 'react-native';
 
 import {formatCoordinate, formatCount} from '@/domain/format/numbers';
 import {clampToWorldBorder} from '@/domain/guidance/worldBorder';
 import {panViewport, type Viewport} from '@/domain/map/viewport';
+import type {Dimension} from '@/models/dimension';
 
 import {ScaleBar} from './ScaleBar';
+import * as S from '../MapScreen.style';
 import type {MapCamera} from '../useMapCamera';
 
 const PAN_STEP = 240;
@@ -21,7 +23,13 @@ function describeViewport({x, z, span}: Viewport): string {
 }
 
 /** Shows the scale bar. For screen readers it describes the viewport and offers panning. */
-export function ViewportStatus({camera}: {camera: MapCamera}) {
+export function ViewportStatus({
+  camera,
+  dimension,
+}: {
+  camera: MapCamera;
+  dimension: Dimension;
+}) {
   function handleAction({nativeEvent}: AccessibilityActionEvent) {
     const action = PAN_ACTIONS.find(
       ({name}) => name === nativeEvent.actionName,
@@ -32,13 +40,14 @@ export function ViewportStatus({camera}: {camera: MapCamera}) {
   }
 
   return (
-    <View
+    <S.ScaleContainer
+      $dimension={dimension}
       accessible
       aria-label={describeViewport(camera.restingViewport)}
       accessibilityActions={PAN_ACTIONS.map(({name}) => ({name, label: name}))}
       onAccessibilityAction={handleAction}
       pointerEvents="none">
       <ScaleBar camera={camera} />
-    </View>
+    </S.ScaleContainer>
   );
 }

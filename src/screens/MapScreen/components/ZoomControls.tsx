@@ -6,13 +6,12 @@ import {IconButton} from '@/components/IconButton';
 import {
   MAX_SPAN_BLOCKS,
   MIN_SPAN_BLOCKS,
+  ZOOM_STEP_FACTOR,
   zoomViewport,
 } from '@/domain/map/viewport';
 
 import * as S from '../MapScreen.style';
 import type {MapCamera} from '../useMapCamera';
-
-const ZOOM_FACTOR = 2;
 
 export function ZoomControls({camera}: {camera: MapCamera}) {
   const {span} = camera.restingViewport;
@@ -27,13 +26,13 @@ export function ZoomControls({camera}: {camera: MapCamera}) {
         icon={Plus}
         label="Zoom in"
         isDisabled={span <= MIN_SPAN_BLOCKS}
-        onPress={() => applyZoom(ZOOM_FACTOR)}
+        onPress={() => applyZoom(ZOOM_STEP_FACTOR)}
       />
       <IconButton
         icon={Minus}
         label="Zoom out"
         isDisabled={span >= MAX_SPAN_BLOCKS}
-        onPress={() => applyZoom(1 / ZOOM_FACTOR)}
+        onPress={() => applyZoom(1 / ZOOM_STEP_FACTOR)}
       />
       <IconButton
         icon={LocateFixed}

@@ -1,27 +1,16 @@
 import type {SkPicture} from '@shopify/react-native-skia';
 
-import {type Cluster, clusterLocations} from '@/domain/map/clusterLocations';
+import type {Cluster} from '@/domain/map/clusterLocations';
 import {layOutLabels} from '@/domain/map/layOutLabels';
+import {clusterContent, type MapContent} from '@/domain/map/mapContent';
 import {getRingDistances} from '@/domain/map/mapScale';
-import type {RouteLeg} from '@/domain/map/routeLeg';
+import {listRoutePoints, type RouteLeg} from '@/domain/map/routeLeg';
 import {convertToScreen, type Viewport} from '@/domain/map/viewport';
 import type {HorizontalPoint} from '@/models/coordinates';
-import type {Dimension} from '@/models/dimension';
-import type {Location} from '@/models/location';
-import type {PlayerPose} from '@/models/playerPosition';
 
 import type {MapAssets} from './createMapAssets';
 import type {TextSprite} from './createTextSprite';
 import type {MarkerSprite} from './markerSprites';
-
-/** Everything that the map shows in one dimension. */
-export interface MapContent {
-  dimension: Dimension;
-  locations: Location[];
-  selectedLocation: Location | null;
-  player: PlayerPose | null;
-  routeLegs: RouteLeg[];
-}
 
 /** The input of the UI thread. Its size depends on the screen area, not on the location count. */
 export interface MapScene {
@@ -56,10 +45,11 @@ function createClusterMarker(cluster: Cluster, assets: MapAssets): Marker {
 
 /** Returns the markers from front to back, which is also the priority of their labels. */
 function listMarkers(
-  {locations, selectedLocation, player, routeLegs}: MapContent,
+  content: MapContent,
   viewport: Viewport,
   assets: MapAssets,
 ): Marker[] {
+  const {selectedLocation, player, routeLegs} = content;
   const selectedMarker = selectedLocation && {
     point: selectedLocation,
     sprite: assets.getSelectedSprite(selectedLocation.category),
@@ -70,14 +60,16 @@ function listMarkers(
     sprite: assets.getPlayerSprite(player.facingDeg),
     label: null,
   };
-  const clusterMarkers = clusterLocations(locations, viewport)
+  const clusterMarkers = clusterContent(content, viewport)
     .filter(cluster =>
       cluster.locations.some(({id}) => id !== selectedLocation?.id),
     )
     .map(cluster => createClusterMarker(cluster, assets));
-  const waypointMarkers = routeLegs
-    .flatMap(leg => [leg.start, leg.end])
-    .map(point => ({point, sprite: assets.waypointSprite, label: null}));
+  const waypointMarkers = listRoutePoints(routeLegs).map(point => ({
+    point,
+    sprite: assets.waypointSprite,
+    label: null,
+  }));
   return [
     selectedMarker,
     playerMarker,
