@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import {pressButtons} from './pageActions';
+import {chooseFile, pressButtons} from './pageActions';
 
 /** Three valid rows, one of them without Y, and one row whose X is not a number. */
 export const SAMPLE_CSV = `name,x,y,z,dimension,category,tags
@@ -19,10 +19,7 @@ export async function chooseImportFile(
   name: string,
   contents: string,
 ) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButtons(page, /^Choose (a|another) file$/);
-  const chooser = await chooserPromise;
-  await chooser.setFiles({
+  await chooseFile(page, /^Choose (a|another) file$/, {
     name,
     mimeType: 'text/plain',
     buffer: Buffer.from(contents),
