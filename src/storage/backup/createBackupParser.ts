@@ -6,6 +6,7 @@ import {
   backupImageSchema,
 } from '@/models/backup';
 
+import {decodeBase64Text, encodeBase64Text} from './base64Text';
 import {createJsonStream} from './createJsonStream';
 
 /** The image of `screenshots[index]`. */
@@ -15,8 +16,8 @@ type IndexedImage = BackupImage & {index: number};
 function extractImage(element: unknown): BackupImage | null {
   try {
     const {mime, base64} = backupImageSchema.parse(element);
-    // atob rejects invalid base64, and btoa yields it padded and without line breaks.
-    return {mime, base64: btoa(atob(base64))};
+    // Decoding rejects invalid base64, and encoding yields it padded and without line breaks.
+    return {mime, base64: encodeBase64Text(decodeBase64Text(base64))};
   } catch {
     return null;
   } finally {

@@ -8,6 +8,8 @@ import {
   TokenType,
 } from '@streamparser/json';
 
+import {decodeBase64Text} from './base64Text';
+
 // The tokenizer requires the global TextDecoder, which Hermes lacks.
 if (!('TextDecoder' in globalThis)) {
   Object.assign(globalThis, {TextDecoder});
@@ -59,7 +61,7 @@ export function createJsonStream(
   return {
     /** Throws on a syntax error. */
     writeChunk(base64: string): void {
-      const text = isInsideString ? atob(base64) : null;
+      const text = isInsideString ? decodeBase64Text(base64) : null;
       if (text !== null && !NON_BASE64_CHARACTER.test(text)) {
         stringParts.push(text);
         return;

@@ -5,6 +5,7 @@ import {type Backup, IMAGE_MIME_TYPES} from '@/models/backup';
 import {IMAGE_EXTENSIONS, type Screenshot} from '@/models/screenshot';
 import type {FileSystem} from '@/services/FileSystem';
 
+import {encodeBase64Text} from './base64Text';
 import {readChunks} from './readChunks';
 import {
   BASE64_EXPANSION,
@@ -89,7 +90,7 @@ async function appendDocument(
       IMAGE_CHUNK_BYTE_COUNT,
       async base64 => {
         // The file receives the base64 as text, so it is encoded a second time.
-        await fileSystem.appendBase64(filePath, btoa(base64));
+        await fileSystem.appendBase64(filePath, encodeBase64Text(base64));
         onChunkWritten(base64.length);
       },
     );

@@ -1,10 +1,11 @@
+import {getTagKey} from '@/domain/locations/createTagResolver';
 import type {WorldRecords} from '@/models/backup';
 import type {Tag} from '@/models/tag';
 
 import type {MergeContext} from './MergeContext';
 
 function getLabelKey({worldId, label}: Tag): string {
-  return `${worldId}/${label.toLowerCase()}`;
+  return `${worldId}/${getTagKey(label)}`;
 }
 
 /** Unifies tags by label. `mergedTagIds` maps the id of each backup tag to its id in `tags`. */
