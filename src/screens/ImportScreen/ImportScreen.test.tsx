@@ -271,6 +271,28 @@ describe('going back', () => {
     },
   );
 
+  test('discarding the text closes the screen', async () => {
+    await openImport();
+    await enterText('Or paste text', 'Mill');
+    await pressButton('Back');
+
+    await pressButton('Discard');
+
+    expect(screen.getByRole('button', {name: 'New world'})).toBeOnTheScreen();
+  });
+
+  test('a restore that started here ends on Worlds', async () => {
+    const services = await openImport();
+    await chooseImportFile(services, JSON.stringify(fullBackup));
+    await pressButton('Restore instead');
+    await pressButton('Merge');
+    await pressButton('Merge backup');
+
+    await pressButton('See your worlds');
+
+    expect(screen.getByRole('button', {name: 'New world'})).toBeOnTheScreen();
+  });
+
   test('asks before discarding typed text', async () => {
     await openImport();
     await enterText('Or paste text', 'Mill');

@@ -41,3 +41,10 @@ test.each([
     `Row 2: “${line}” has no clear coordinates`,
   );
 });
+
+test('reads every line when one resembles share text', () => {
+  expect(summarizeImport('Fort - 1 2 3 (Nether)\nBase - 4 5 6')).toEqual([
+    'Fort: 1 2 3 nether',
+    'Base: 4 5 6 overworld',
+  ]);
+});

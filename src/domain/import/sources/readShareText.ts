@@ -1,6 +1,7 @@
 import {parseShareLine} from '@/domain/share/parseShareLine';
 
 import type {ImportTable} from '../importTable';
+import {splitListLine} from './splitListLine';
 import type {TextLine} from './splitTextLines';
 
 const HEADERS = [
@@ -14,7 +15,16 @@ const HEADERS = [
   'notes',
 ] as const;
 
-/** Returns null when no line is share text. Other lines are ignored as chat. */
+/** Distinguishes share text from a typed line such as "Base - 1 2 3 (Nether)". */
+function hasShareCharacters({text}: TextLine): boolean {
+  return /[—·]/.test(text);
+}
+
+function isListOnlyLine({text}: TextLine): boolean {
+  return !parseShareLine(text) && splitListLine(text) !== null;
+}
+
+/** Returns null when `lines` are another format. Lines that are not share text are ignored as chat. */
 export function readShareText(lines: TextLine[]): ImportTable | null {
   const rows = lines.flatMap(({rowNumber, text}) => {
     const fields = parseShareLine(text);
@@ -22,8 +32,12 @@ export function readShareText(lines: TextLine[]): ImportTable | null {
       ? [{rowNumber, cells: HEADERS.map(header => fields[header])}]
       : [];
   });
+  if (
+    rows.length === 0 ||
+    (!lines.some(hasShareCharacters) && lines.some(isListOnlyLine))
+  ) {
+    return null;
+  }
   const ignoredLineCount = lines.length - rows.length;
-  return rows.length === 0
-    ? null
-    : {format: 'shareText', headers: [...HEADERS], rows, ignoredLineCount};
+  return {format: 'shareText', headers: [...HEADERS], rows, ignoredLineCount};
 }
