@@ -3,7 +3,7 @@ import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 
 import type {RgbaImage} from '@/models/rgbaImage';
 
-import {pressButtons} from './pageActions';
+import {chooseFile} from './pageActions';
 import {encodePng} from '../test/encodePng';
 import {drawScreenshot} from '../test/overlay/drawScreenshot';
 import {fillRectangle} from '../test/overlay/images';
@@ -51,10 +51,7 @@ export async function pickFile(
   buttonName: string,
   bytes: Uint8Array,
 ) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButtons(page, buttonName);
-  const chooser = await chooserPromise;
-  await chooser.setFiles({
+  await chooseFile(page, buttonName, {
     name: 'screenshot.png',
     mimeType: 'image/png',
     buffer: Buffer.from(bytes),

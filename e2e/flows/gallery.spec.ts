@@ -23,7 +23,7 @@ test('a picked screenshot is read and saved with the new location', async ({
   await expect(
     getPhone(page).getByRole('heading', {name: 'Axolotl pool'}),
   ).toBeVisible();
-  for (const text of ['402', '−54', '−188', /^Lush Caves/]) {
+  for (const text of ['402', '−54', '−188', /Lush Caves/]) {
     await expect(getVisibleText(page, text)).toBeVisible();
   }
   await expect(

@@ -9,4 +9,5 @@ export const Content = styled(KeyboardAvoidingView)`
 export const ImageArea = styled.View`
   flex: 1;
   min-height: 72px;
+  overflow: hidden;
 `;

@@ -115,6 +115,7 @@ describe('searching', () => {
     await openScan();
 
     await captureText(services, 'Position: 120, 64, 340');
+    await captureText(services, BEDROCK_TEXT);
     await scanText(services, BEDROCK_TEXT);
 
     expect(screen.getByLabelText('Z -340')).toBeOnTheScreen();

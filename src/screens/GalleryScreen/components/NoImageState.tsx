@@ -1,7 +1,7 @@
+import Expand from 'lucide-react-native/icons/expand';
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
-import Scaling from 'lucide-react-native/icons/scaling';
 
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
@@ -35,7 +35,7 @@ const CONTENTS = {
       'It may be damaged, or in a format that Wayblock can’t read. Try a PNG or JPEG screenshot.',
   },
   oversized: {
-    icon: Scaling,
+    icon: Expand,
     tone: 'warning',
     title: 'This image is too large',
     message: IMAGE_TOO_LARGE_MESSAGE,

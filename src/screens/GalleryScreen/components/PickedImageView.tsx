@@ -3,12 +3,11 @@ import {match} from 'ts-pattern';
 import {CaptureResultPanel} from '@/components/capture/CaptureResultPanel';
 import type {CaptureFlow} from '@/hooks/useCaptureFlow';
 import {DiscardSheet} from '@/modals/DiscardSheet';
-import {ZoomableImage} from '@/modals/ScreenshotViewer/ZoomableImage';
-import {useServices} from '@/services/ServicesContext';
 
 import * as S from '../GalleryScreen.style';
 import type {ImageState} from '../useGalleryImport';
 import {useTypedReading} from '../useTypedReading';
+import {ImageViewport} from './ImageViewport';
 import {ReadingPanel} from './ReadingPanel';
 import {TypingPanel} from './TypingPanel';
 
@@ -24,15 +23,12 @@ export function PickedImageView({
   state,
   onPickImage,
 }: PickedImageViewProps) {
-  const {fileSystem} = useServices();
   const {image} = state;
   const typedReading = useTypedReading(flow, image, state.reading);
   return (
     <>
       <S.Content behavior="padding">
-        <S.ImageArea>
-          <ZoomableImage uri={fileSystem.getFileUri(image.filePath)} />
-        </S.ImageArea>
+        <ImageViewport image={image} />
         {match(state)
           .with({status: 'reading'}, () => (
             <ReadingPanel onPickImage={onPickImage} />
