@@ -10,9 +10,9 @@ function hasText(cell: Cell): boolean {
 /** Returns the dimension of a row whose only value is a dimension's name. */
 export function parseDimensionHeading(cells: Cell[]): Dimension | undefined {
   const index = cells.findIndex(hasText);
-  return index === cells.findLastIndex(hasText)
-    ? parseDimension(getCellText(cells[index]))
-    : undefined;
+  return cells.slice(index + 1).some(hasText)
+    ? undefined
+    : parseDimension(getCellText(cells[index]));
 }
 
 /** Removes headings such as "Nether", and records each one on the rows below it. */
