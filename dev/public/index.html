@@ -77,6 +77,18 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* react-native-web ignores thumbColor on an active Switch and draws a narrow track. */
+      div:has(> input[role='switch']) {
+        scale: 1.15;
+      }
+      div:has(> input[role='switch']) > :nth-child(1) {
+        height: 24px;
+        inset: 0 -2px;
+        border-radius: 12px !important;
+      }
+      div:has(> input[role='switch']) > :nth-child(2) {
+        background: white !important;
+      }
     </style>
     <script defer src="/main.js"></script>
   </head>
