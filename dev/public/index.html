@@ -82,6 +82,7 @@
         scale: 1.15;
       }
       div:has(> input[role='switch']) > :nth-child(1) {
+        width: auto;
         height: 24px;
         inset: 0 -2px;
         border-radius: 12px !important;
