@@ -69,8 +69,8 @@ test('states the time that a declined shortcut would save', () => {
     ...SHORTCUT_TRIP,
     selectedRouteId: DIRECT_ROUTE_ID,
   });
-  expect(replay.getActiveGuidance().progressText).toContain(
-    'the Nether would save 11:28',
+  expect(replay.getActiveGuidance().progressText).toBe(
+    'Direct route · the Nether would save 11:28',
   );
 });
 

@@ -122,11 +122,14 @@ function formatProgress(
   stepIndex: number,
   savingSeconds: number,
 ): string {
-  const stepText = `Step ${stepIndex + 1} of ${route.steps.length}`;
+  const isDirect = route.id === DIRECT_ROUTE_ID;
+  const stepText = isDirect
+    ? 'Direct route'
+    : `Step ${stepIndex + 1} of ${route.steps.length}`;
   if (savingSeconds < 1) {
     return stepText;
   }
-  const verb = route.id === DIRECT_ROUTE_ID ? 'would save' : 'saves';
+  const verb = isDirect ? 'would save' : 'saves';
   return `${stepText} · the Nether ${verb} ${formatDuration(savingSeconds)}`;
 }
 

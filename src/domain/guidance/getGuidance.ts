@@ -26,8 +26,8 @@ import {
 } from './text/noticeText';
 import type {TripState} from './trip';
 
-const LIVE_FACING_HINT = 'Take a few steps to show which way you face';
-const MANUAL_FACING_HINT = 'Set your facing, or take a few steps and scan';
+const LIVE_FACING_HINT = 'Take a few steps';
+const MANUAL_FACING_HINT = 'Take a few steps and scan';
 
 function describeLeg(
   {config, tracker}: TripState,

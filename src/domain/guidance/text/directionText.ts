@@ -5,7 +5,7 @@ import {normalizeSignedDegrees} from '../angles';
 import {getCompassDirection} from '../compassDirections';
 
 export const MAX_STRAIGHT_DEG = 15;
-export const MAX_TURN_DEG = 135;
+const MAX_TURN_DEG = 135;
 
 /** Returns "Straight ahead", "Turn right 45°" or "Turn around". A positive turnDeg is right. */
 export function formatTurnCue(

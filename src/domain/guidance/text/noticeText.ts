@@ -6,7 +6,7 @@ import type {Waypoint} from '../route';
 export const NO_POSITION_NOTICE: GuidanceNotice = {
   kind: 'no-position',
   title: 'Where are you?',
-  message: 'Go live, scan your coordinates or type them in to start.',
+  message: 'Go live, scan or type your coordinates.',
 };
 
 /** Explains why there is no route: exactly one of player and target is in the End. */
