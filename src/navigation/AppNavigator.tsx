@@ -6,6 +6,19 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from 'styled-components/native';
 
+import {BackupsScreen} from '@/screens/BackupsScreen';
+import {GalleryScreen} from '@/screens/GalleryScreen';
+import {ImportScreen} from '@/screens/ImportScreen';
+import {LocationDetailScreen} from '@/screens/LocationDetailScreen';
+import {LocationFormScreen} from '@/screens/LocationFormScreen';
+import {LocationsScreen} from '@/screens/LocationsScreen';
+import {MapScreen} from '@/screens/MapScreen';
+import {NavigateScreen} from '@/screens/NavigateScreen';
+import {ScanScreen} from '@/screens/ScanScreen';
+import {SettingsScreen} from '@/screens/SettingsScreen';
+import {WorldFormScreen} from '@/screens/WorldFormScreen';
+import {WorldsScreen} from '@/screens/WorldsScreen';
+
 import type {ScreenParams} from './ScreenParams';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
@@ -20,66 +33,18 @@ export function AppNavigator() {
           freezeOnBlur: true,
           contentStyle: {backgroundColor: colors.background},
         }}>
-        <Stack.Screen
-          name="Worlds"
-          getComponent={() => require('@/screens/WorldsScreen').WorldsScreen}
-        />
-        <Stack.Screen
-          name="WorldForm"
-          getComponent={() =>
-            require('@/screens/WorldFormScreen').WorldFormScreen
-          }
-        />
-        <Stack.Screen
-          name="Locations"
-          getComponent={() =>
-            require('@/screens/LocationsScreen').LocationsScreen
-          }
-        />
-        <Stack.Screen
-          name="LocationForm"
-          getComponent={() =>
-            require('@/screens/LocationFormScreen').LocationFormScreen
-          }
-        />
-        <Stack.Screen
-          name="LocationDetail"
-          getComponent={() =>
-            require('@/screens/LocationDetailScreen').LocationDetailScreen
-          }
-        />
-        <Stack.Screen
-          name="Navigate"
-          getComponent={() =>
-            require('@/screens/NavigateScreen').NavigateScreen
-          }
-        />
-        <Stack.Screen
-          name="Scan"
-          getComponent={() => require('@/screens/ScanScreen').ScanScreen}
-        />
-        <Stack.Screen
-          name="Gallery"
-          getComponent={() => require('@/screens/GalleryScreen').GalleryScreen}
-        />
-        <Stack.Screen
-          name="Map"
-          getComponent={() => require('@/screens/MapScreen').MapScreen}
-        />
-        <Stack.Screen
-          name="Import"
-          getComponent={() => require('@/screens/ImportScreen').ImportScreen}
-        />
-        <Stack.Screen
-          name="Backups"
-          getComponent={() => require('@/screens/BackupsScreen').BackupsScreen}
-        />
-        <Stack.Screen
-          name="Settings"
-          getComponent={() =>
-            require('@/screens/SettingsScreen').SettingsScreen
-          }
-        />
+        <Stack.Screen name="Worlds" component={WorldsScreen} />
+        <Stack.Screen name="WorldForm" component={WorldFormScreen} />
+        <Stack.Screen name="Locations" component={LocationsScreen} />
+        <Stack.Screen name="LocationForm" component={LocationFormScreen} />
+        <Stack.Screen name="LocationDetail" component={LocationDetailScreen} />
+        <Stack.Screen name="Navigate" component={NavigateScreen} />
+        <Stack.Screen name="Scan" component={ScanScreen} />
+        <Stack.Screen name="Gallery" component={GalleryScreen} />
+        <Stack.Screen name="Map" component={MapScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Backups" component={BackupsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
