@@ -11,23 +11,25 @@ import {BUTTON_HEIGHT, SCREEN_PADDING} from '@/theme/metrics';
 /** Clears the `ScreenFooter` above the keyboard and leaves room for a field error. */
 const FOCUSED_FIELD_OFFSET = BUTTON_HEIGHT + 72;
 
+interface ScreenContentProps extends PropsWithChildren {
+  gap?: number;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}
+
 /** The scrolling body of a screen. It keeps the focused field above the keyboard. */
-export function ScreenContent({
-  children,
-  ref,
-}: PropsWithChildren<{ref?: Ref<KeyboardAwareScrollViewRef>}>) {
+export function ScreenContent({children, gap = 16, ref}: ScreenContentProps) {
   const paddingBottom = useBottomPadding();
   return (
     <KeyboardAwareScrollView
       ref={ref}
       bottomOffset={FOCUSED_FIELD_OFFSET}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, {paddingBottom}]}>
+      contentContainerStyle={[styles.content, {gap, paddingBottom}]}>
       {children}
     </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {gap: 16, paddingHorizontal: SCREEN_PADDING, paddingTop: 4},
+  content: {paddingHorizontal: SCREEN_PADDING, paddingTop: 4},
 });

@@ -6,6 +6,8 @@ import {DIMENSION_LABELS} from '@/models/dimension';
 import type {PortalCandidate} from './listPortalCandidates';
 import {getPartnerPoint} from './portalPartner';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const ALIGNMENT_LABELS: Record<PortalAlignment, string> = {
   aligned: 'Lined up',
   'one-way': 'One way only',
@@ -24,7 +26,7 @@ export function describePartnerPoint(point: WorldPoint) {
   const {x, z, dimension} = getPartnerPoint(point);
   return {
     dimensionLabel: DIMENSION_LABELS[dimension],
-    coordinatesText: `X ${formatCoordinate(x)}, Z ${formatCoordinate(z)}`,
+    coordinatesText: `X${NO_BREAK_SPACE}${formatCoordinate(x)}, Z${NO_BREAK_SPACE}${formatCoordinate(z)}`,
   };
 }
 

@@ -1,20 +1,16 @@
-import {useAtomValue} from 'jotai';
 import Info from 'lucide-react-native/icons/info';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 
-import {locationCollectionsAtom} from '@/atoms/locations';
 import {AppText} from '@/components/AppText';
 import {Notice} from '@/components/Notice';
 import {SearchField} from '@/components/SearchField';
 import {Column} from '@/components/Stack';
 import {filterByText} from '@/domain/format/filterByText';
-import {
-  listPortalCandidates,
-  type PortalCandidate,
-  type PortalPoint,
+import type {
+  PortalCandidate,
+  PortalPoint,
 } from '@/domain/locations/listPortalCandidates';
 import {describePartnerPoint} from '@/domain/locations/portalAdvice';
-import {useEdition} from '@/hooks/useEdition';
 
 import {CandidateRow} from './CandidateRow';
 
@@ -23,22 +19,18 @@ const MAX_ROW_COUNT = 20;
 
 interface CandidateListProps {
   portal: PortalPoint;
+  candidates: PortalCandidate[];
   partnerId: string | null;
   onSelect: (candidate: PortalCandidate) => void;
 }
 
 export function CandidateList({
   portal,
+  candidates,
   partnerId,
   onSelect,
 }: CandidateListProps) {
-  const collections = useAtomValue(locationCollectionsAtom);
-  const edition = useEdition(portal.worldId);
   const [query, setQuery] = useState('');
-  const candidates = useMemo(
-    () => listPortalCandidates(collections, portal, edition),
-    [collections, portal, edition],
-  );
   const matches = filterByText(
     candidates,
     query,

@@ -27,7 +27,7 @@ export function CandidateRow({
   const alignmentLabel = ALIGNMENT_LABELS[alignment];
   const subtitle = [
     formatCoordinates(location),
-    isCurrent ? 'current partner' : isLinkedElsewhere && 'already linked',
+    isCurrent ? 'current' : isLinkedElsewhere && 'linked',
   ]
     .filter(Boolean)
     .join(' · ');

@@ -16,6 +16,7 @@ import type {Location} from '@/models/location';
 import {BottomSheet} from '../BottomSheet';
 import {ConfirmSheet} from '../ConfirmSheet';
 import {CandidateList} from './CandidateList';
+import {usePortalCandidates} from './usePortalCandidates';
 
 interface PortalPickerSheetProps {
   /** Null hides the sheet. */
@@ -38,6 +39,8 @@ export function PortalPickerSheet({
   onClose,
 }: PortalPickerSheetProps) {
   const [unconfirmed, setUnconfirmed] = useState<UnconfirmedLink | null>(null);
+  const candidates = usePortalCandidates(portal);
+  const isPartnerPointFree = candidates.every(({offset}) => offset > 0);
 
   function selectPartner(partner: PartnerSelection) {
     onClose();
@@ -62,12 +65,14 @@ export function PortalPickerSheet({
         onClose={onClose}
         footer={
           <Column $gap={4}>
-            <Button
-              label="Create partner portal"
-              icon={Plus}
-              variant="secondary"
-              onPress={() => selectPartner({type: 'new'})}
-            />
+            {isPartnerPointFree && (
+              <Button
+                label="Create partner portal"
+                icon={Plus}
+                variant="secondary"
+                onPress={() => selectPartner({type: 'new'})}
+              />
+            )}
             {value.type !== 'none' && (
               <TextButton
                 label="Remove link"
@@ -81,6 +86,7 @@ export function PortalPickerSheet({
         {portal && (
           <CandidateList
             portal={portal}
+            candidates={candidates}
             partnerId={value.type === 'existing' ? value.location.id : null}
             onSelect={selectCandidate}
           />

@@ -52,6 +52,10 @@ export function LocationDetailScreen({
     getScreenshotUri(fileSystem, screenshot),
   );
 
+  function openForm() {
+    navigation.navigate('LocationForm', {worldId, locationId});
+  }
+
   return (
     <ScreenLayout>
       <ScreenHeader>
@@ -60,15 +64,9 @@ export function LocationDetailScreen({
           label="Share"
           onPress={() => shareLocation(details)}
         />
-        <IconButton
-          icon={Pencil}
-          label="Edit"
-          onPress={() =>
-            navigation.navigate('LocationForm', {worldId, locationId})
-          }
-        />
+        <IconButton icon={Pencil} label="Edit" onPress={openForm} />
       </ScreenHeader>
-      <ScreenContent>
+      <ScreenContent gap={12}>
         {uris.length > 0 ? (
           <ScreenshotCarousel
             key={uris.length}
@@ -87,7 +85,7 @@ export function LocationDetailScreen({
             onChangeLink={() => setIsPickerVisible(true)}
           />
         )}
-        <NotesCard location={location} tags={tags} />
+        <NotesCard location={location} tags={tags} onEdit={openForm} />
         <TextButton
           label="Delete location"
           icon={Trash}

@@ -38,6 +38,10 @@ export function LocationFormScreen({
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
 
   const {isSaving, saveDraft, warningSheetProps} = useSaveDraft(() => {
+    // The player can leave the form while its images are being copied.
+    if (!navigation.isFocused()) {
+      return;
+    }
     discardGuard.disableGuard();
     if (isEditing) {
       navigation.goBack();
@@ -69,7 +73,7 @@ export function LocationFormScreen({
         title={isEditing ? 'Edit location' : 'New location'}
         exitButton="close"
       />
-      <ScreenContent ref={scrollRef}>
+      <ScreenContent ref={scrollRef} gap={12}>
         <NameField form={form} autoFocus={!isEditing} />
         <PositionFields
           form={form}

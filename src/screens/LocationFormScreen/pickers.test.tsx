@@ -261,6 +261,21 @@ describe('screenshots', () => {
     expect(screen.getByLabelText('Open screenshot 1')).toBeOnTheScreen();
   });
 
+  test('does not navigate when a copy finishes after the form was closed', async () => {
+    const services = await openEditForm('Home portal');
+    await addImages(services, 1);
+    jest
+      .spyOn(services.fileSystem, 'copyFile')
+      .mockReturnValue(new Promise(resolve => setTimeout(resolve, 3000)));
+    await pressButton('Save');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+    await advanceTime(3000);
+
+    expect(screen.getByText('Linked to Hub')).toBeOnTheScreen();
+  });
+
   test('refuses an oversized image', async () => {
     const services = await openNewForm();
 

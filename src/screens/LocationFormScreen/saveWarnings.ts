@@ -1,5 +1,4 @@
 import type {LocationDraft} from '@/atoms/locations';
-import {formatCoordinates} from '@/domain/format/numbers';
 import {isNewDuplicate} from '@/domain/locations/duplicates';
 import {canLinkPortals} from '@/domain/locations/portalLinks';
 import type {PartnerSelection} from '@/domain/locations/portalPartner';
@@ -20,7 +19,7 @@ export function getUnlinkWarning(
     return null;
   }
   return {
-    title: 'Remove the portal link?',
+    title: 'Remove the link?',
     message: `Saving removes the link to ${partner.location.name}. A link needs one Overworld portal and one Nether portal.`,
     confirmLabel: 'Remove link and save',
   };
@@ -35,7 +34,7 @@ function getDuplicateWarning(
   }
   return {
     title: 'Already saved',
-    message: `This world already has ${fields.name} at ${formatCoordinates(fields)}. Saving makes a duplicate.`,
+    message: `This world already has ${fields.name} at these coordinates. Saving makes a duplicate.`,
     confirmLabel: 'Save anyway',
   };
 }

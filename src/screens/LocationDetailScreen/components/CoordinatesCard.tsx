@@ -6,7 +6,7 @@ import {toastAtom} from '@/atoms/toast';
 import {AppText} from '@/components/AppText';
 import {Card} from '@/components/Card';
 import {CoordinateTiles} from '@/components/CoordinateTiles';
-import {Column, Row} from '@/components/Stack';
+import {Row} from '@/components/Stack';
 import {TextButton} from '@/components/TextButton';
 import {formatCoordinates} from '@/domain/format/numbers';
 import {describePartnerPoint} from '@/domain/locations/portalAdvice';
@@ -16,7 +16,7 @@ import {useServices} from '@/services/ServicesContext';
 
 function describeConversion(point: WorldPoint): string {
   if (point.dimension === 'end') {
-    return 'Reached through an End portal';
+    return 'In the End';
   }
   const {dimensionLabel, coordinatesText} = describePartnerPoint(point);
   return `In the ${dimensionLabel}: ${coordinatesText}`;
@@ -39,11 +39,9 @@ export function CoordinatesCard({point}: {point: WorldPoint}) {
     <Container>
       <CoordinateTiles x={x} y={y} z={z} />
       <Footer $gap={12}>
-        <Column $fill>
-          <AppText variant="secondary" color="secondaryText" selectable>
-            {describeConversion(point)}
-          </AppText>
-        </Column>
+        <Conversion variant="secondary" color="secondaryText" selectable>
+          {describeConversion(point)}
+        </Conversion>
         <TextButton label="Copy" icon={Copy} onPress={copyCoordinates} />
       </Footer>
     </Container>
@@ -56,5 +54,10 @@ const Container = styled(Card)`
 `;
 
 const Footer = styled(Row)`
-  padding: 4px;
+  padding: 0 4px;
+`;
+
+const Conversion = styled(AppText)`
+  flex: 1;
+  padding: 12px 0;
 `;

@@ -1,10 +1,12 @@
 import dayjs from 'dayjs';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import styled from 'styled-components/native';
 
 import {AppText} from '@/components/AppText';
 import {Badge} from '@/components/Badge';
 import {Card} from '@/components/Card';
 import {Row} from '@/components/Stack';
+import {TextButton} from '@/components/TextButton';
 import {formatCount} from '@/domain/format/numbers';
 import type {Location} from '@/models/location';
 import type {Tag} from '@/models/tag';
@@ -14,13 +16,27 @@ function describeLatestActivity({lastUsedAt, createdAt}: Location): string {
   return lastUsedAt ? `Last visit ${date}` : `Added ${date}`;
 }
 
-export function NotesCard({location, tags}: {location: Location; tags: Tag[]}) {
-  const {notes, useCount} = location;
+interface NotesCardProps {
+  location: Location;
+  tags: Tag[];
+  onEdit: () => void;
+}
+
+export function NotesCard({location, tags, onEdit}: NotesCardProps) {
+  const {useCount} = location;
+  const notes = location.notes.trim();
   return (
     <Card>
-      {notes.trim() !== '' && (
+      {notes === '' && tags.length === 0 && (
+        <TextButton
+          label="Add notes or tags"
+          icon={NotebookPen}
+          onPress={onEdit}
+        />
+      )}
+      {notes !== '' && (
         <AppText weight="regular" selectable>
-          {notes.trim()}
+          {notes}
         </AppText>
       )}
       {tags.length > 0 && (

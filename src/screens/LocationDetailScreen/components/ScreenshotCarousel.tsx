@@ -50,7 +50,7 @@ export function ScreenshotCarousel({uris, onOpen}: ScreenshotCarouselProps) {
 }
 
 const Frame = styled.View`
-  aspect-ratio: 2.2;
+  aspect-ratio: 2.4;
   overflow: hidden;
   border-radius: ${RADII.card}px;
   background-color: ${({theme}) => theme.colors.fill};

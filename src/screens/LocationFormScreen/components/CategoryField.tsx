@@ -19,7 +19,11 @@ export function CategoryField({form: {control}}: {form: LocationForm}) {
             role="radio"
             label={CATEGORY_LABELS[category]}
             icon={CATEGORY_STYLES[category].icon}
-            iconColor={CATEGORY_STYLES[category].color}
+            iconColor={
+              category === field.value
+                ? undefined
+                : CATEGORY_STYLES[category].color
+            }
             isSelected={category === field.value}
             onPress={() => field.onChange(category)}
           />

@@ -15,7 +15,7 @@ export function NotesField({form: {control}}: {form: LocationForm}) {
   const {length} = field.value;
   return (
     <View>
-      <TextField
+      <NotesInput
         ref={field.ref}
         label="Notes"
         placeholder="Anything to remember for next time"
@@ -33,6 +33,10 @@ export function NotesField({form: {control}}: {form: LocationForm}) {
     </View>
   );
 }
+
+const NotesInput = styled(TextField)`
+  min-height: 64px;
+`;
 
 const Counter = styled(AppText)`
   position: absolute;

@@ -71,7 +71,7 @@ export function TagPickerSheet({
       header={
         <TextField
           label="Add a tag"
-          placeholder="Like mining or to explore"
+          placeholder="Type a tag, like mining"
           autoCapitalize="none"
           returnKeyType="done"
           submitBehavior="submit"
