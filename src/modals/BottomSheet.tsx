@@ -1,4 +1,4 @@
-import {memo, useEffect} from 'react';
+import {memo, useLayoutEffect} from 'react';
 import {Keyboard} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -34,7 +34,8 @@ export function BottomSheet(props: BottomSheetProps) {
   // react-native-animatable replaces a duration of 0 with its 1 s default.
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
 
-  useEffect(() => {
+  // A passive effect would also dismiss the keyboard of the screen that the sheet opens.
+  useLayoutEffect(() => {
     if (isVisible) {
       Keyboard.dismiss();
       return () => Keyboard.dismiss();
