@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import {formatCoordinate} from '@/domain/format/numbers';
+import {formatSpacedCoordinates} from '@/domain/format/numbers';
 import type {LocationFields} from '@/models/location';
 
 import {AppText} from './AppText';

@@ -8,7 +8,7 @@ import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {IconCircle} from '@/components/IconCircle';
 import {Column} from '@/components/Stack';
-import {formatCoordinates} from '@/domain/format/numbers';
+import {formatCoordinates, formatSpacedCoordinates} from '@/domain/format/numbers';
 import type {Guidance} from '@/domain/guidance/guidance';
 import {formatFacing} from '@/domain/guidance/text/directionText';
 import {DIMENSION_LABELS} from '@/models/dimension';
@@ -41,7 +41,7 @@ function PositionSummary({
   return (
     <Column $fill>
       <AppText weight="semiBold" isTabular>
-        {formatCoordinates(pose)}
+        {formatSpacedCoordinates(pose)}
       </AppText>
       <AppText
         variant="caption"
