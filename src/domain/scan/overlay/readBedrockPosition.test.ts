@@ -71,6 +71,7 @@ test.each([
   '<Alex> ',
   'Alex: ',
   '<Alex> Position: ',
+  'Position: ',
   'Teleported Alex to ',
   'база: ',
 ])(

@@ -1,7 +1,7 @@
 import type {RgbaImage} from '@/models/rgbaImage';
 
+import {isAtPanelEdge, isInsideChatPanel} from './bedrockPanel';
 import {shiftGrid} from './cellGrid';
-import {isAtPanelEdge} from './isAtPanelEdge';
 import {countBlankColumnsBefore, isFollowedByPadding} from './textBoundaries';
 import {containsWord, findSpan, type TextLine, type TextSpan} from './textLine';
 
@@ -10,7 +10,7 @@ const POSITION_VALUES = /(-?\d+)[,.] (-?\d+)[,.] (-?\d+)/;
 /** From the first word of the line to the colon. */
 const LATIN_LABEL = /([a-z\d]{3}(?:.*\w)?) ?[:.] $/i;
 /** The rest of a value that has an unmatched glyph. */
-const PARTIAL_FIRST_VALUE = /[-\d]\W*$/;
+const PARTIAL_FIRST_VALUE = /[-\d]\W*$|:\?$/;
 const PARTIAL_LAST_VALUE = /\d/;
 /** The label in each Latin-script language, without diacritics. */
 const LATIN_LABELS = [
@@ -88,6 +88,7 @@ export function readBedrockPosition(
     !PARTIAL_FIRST_VALUE.test(span.prefix) &&
     !PARTIAL_LAST_VALUE.test(span.suffix) &&
     !containsWord(span.suffix) &&
+    !isInsideChatPanel(image, span.last) &&
     (isLatinLabel(span.prefix) || hasNonLatinLabel(image, span));
   return isPosition ? `Position: ${span.groups.join(', ')}` : null;
 }

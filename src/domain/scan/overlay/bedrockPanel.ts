@@ -48,18 +48,44 @@ function measureMedianBrightness(
   return samples.sort()[Math.floor(samples.length / 2)] ?? 0;
 }
 
+function isDarkenedByPanel(
+  brightness: number,
+  sceneryBrightness: number,
+): boolean {
+  return (
+    sceneryBrightness >
+    (brightness + NOISE_BRIGHTNESS) * MIN_SCENERY_TO_PANEL_RATIO
+  );
+}
+
 /** Whether Bedrock's translucent black panel visibly ends after `match`. */
 export function isAtPanelEdge(image: RgbaImage, match: GlyphMatch): boolean {
   const grid = getCursorAfter(match, 1);
   const measureRegion = (region: CellRegion) =>
     measureMedianBrightness(image, grid, region);
   const restBrightness = measureRegion(REST_OF_LINE);
-  const hasVerticalEdge =
-    Math.min(measureRegion(PAST_PADDING), restBrightness) >
-    (measureRegion(PADDING) + NOISE_BRIGHTNESS) * MIN_SCENERY_TO_PANEL_RATIO;
+  const hasVerticalEdge = isDarkenedByPanel(
+    measureRegion(PADDING),
+    Math.min(measureRegion(PAST_PADDING), restBrightness),
+  );
   // An edge in the scenery also shows through a panel that continues.
-  const doesPanelContinue =
+  const mayPanelContinue =
     Math.max(measureRegion(ABOVE_LINE), measureRegion(BELOW_LINE)) >
     restBrightness * MAX_SCENERY_VARIATION_RATIO;
-  return hasVerticalEdge && !doesPanelContinue;
+  return hasVerticalEdge && !mayPanelContinue;
+}
+
+/** Whether the panel visibly continues after `match`, as that of a chat line does. */
+export function isInsideChatPanel(
+  image: RgbaImage,
+  match: GlyphMatch,
+): boolean {
+  const grid = getCursorAfter(match, 1);
+  const restBrightness = measureMedianBrightness(image, grid, REST_OF_LINE);
+  return [ABOVE_LINE, BELOW_LINE].every(region =>
+    isDarkenedByPanel(
+      restBrightness,
+      measureMedianBrightness(image, grid, region),
+    ),
+  );
 }
