@@ -8,8 +8,6 @@ import {CategoryIcon} from './CategoryIcon';
 import {DimensionBadge} from './DimensionBadge';
 import {Column, Row} from './Stack';
 
-const COORDINATE_SEPARATOR = ' \u2002';
-
 interface LocationSummaryProps {
   location: Omit<LocationFields, 'biome' | 'notes'>;
   /** Short text below the dimension badge, such as a distance. */
@@ -18,7 +16,7 @@ interface LocationSummaryProps {
 
 /** The content of a location row. It has vertical padding only. */
 export function LocationSummary({location, caption}: LocationSummaryProps) {
-  const {name, category, dimension, x, y, z} = location;
+  const {name, category, dimension} = location;
   return (
     <Container $gap={12}>
       <CategoryIcon category={category} />
@@ -33,7 +31,7 @@ export function LocationSummary({location, caption}: LocationSummaryProps) {
         </Line>
         <Line $wrap>
           <AppText variant="caption" color="secondaryText" isTabular>
-            {[x, y, z].map(formatCoordinate).join(COORDINATE_SEPARATOR)}
+            {formatSpacedCoordinates(location)}
           </AppText>
           {caption !== undefined && (
             <AppText variant="caption" color="secondaryText">

@@ -10,9 +10,9 @@ export function formatCoordinates({x, y, z}: Coordinates): string {
   return [x, y, z].map(formatCoordinate).join(' ');
 }
 
-/** Separates the values with en spaces, for coordinates on a line of their own. */
+/** Adds an en space between the values, for coordinates on a line of their own. */
 export function formatSpacedCoordinates(coordinates: Coordinates): string {
-  return formatCoordinates(coordinates).replaceAll(' ', '\u2002');
+  return formatCoordinates(coordinates).replaceAll(' ', ' \u2002');
 }
 
 /** Rounds a non-negative value and groups its thousands: "3,790". */
