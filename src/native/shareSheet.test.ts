@@ -44,7 +44,11 @@ test.each([
   expect(await shareSheet.shareFiles(['/cache/1.png'])).toBe(expected);
 });
 
-test('reports a dismissed sheet as cancelled', async () => {
+test.each([
+  ['ios', 'cancelled'],
+  ['android', 'unconfirmed'],
+])('reports a cancelled result on %s as %s', async (platform, expected) => {
+  Platform.OS = platform;
   FileShare.open.mockImplementation(async ({failOnCancel = true}) => {
     if (failOnCancel) {
       throw new Error('User did not share');
@@ -52,5 +56,5 @@ test('reports a dismissed sheet as cancelled', async () => {
     return {dismissedAction: true, success: false, message: 'CANCELED'};
   });
 
-  expect(await shareSheet.shareFiles(['/cache/1.png'])).toBe('cancelled');
+  expect(await shareSheet.shareFiles(['/cache/1.png'])).toBe(expected);
 });

@@ -18,10 +18,10 @@ export const shareSheet: ShareSheet = {
       message: text,
       failOnCancel: false,
     });
-    if (!success) {
-      return 'cancelled';
+    // On Android, `success` is the receiving app's result code, which defaults to cancelled.
+    if (Platform.OS === 'android') {
+      return 'unconfirmed';
     }
-    // Android reports success as soon as a target is selected.
-    return Platform.OS === 'android' ? 'unconfirmed' : 'completed';
+    return success ? 'completed' : 'cancelled';
   },
 };
