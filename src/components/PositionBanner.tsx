@@ -2,6 +2,7 @@ import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 
 import {formatCoordinates} from '@/domain/format/numbers';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import {DIMENSION_LABELS} from '@/models/dimension';
 import type {PlayerPosition} from '@/models/playerPosition';
 
@@ -14,12 +15,13 @@ interface PositionBannerProps {
 }
 
 export function PositionBanner({position, onEdit}: PositionBannerProps) {
+  const separator = useIsCompactScreen() ? '\n' : ' · ';
   return (
     <Notice
       icon={position ? LocateFixed : Locate}
       message={
         position
-          ? `You: ${formatCoordinates(position)} · ${DIMENSION_LABELS[position.dimension]}`
+          ? `You: ${formatCoordinates(position)}${separator}${DIMENSION_LABELS[position.dimension]}`
           : 'Add your position to see distances'
       }
       trailing={

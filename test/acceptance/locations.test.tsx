@@ -1,5 +1,5 @@
 import {buildDatabase, buildLocation} from '../builders';
-import {getListedNames} from '../locationRows';
+import {getListedNames} from '../locationList';
 import {renderApp} from '../renderApp';
 import {pressButton, pressControl} from '../userActions';
 

@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 
+import {Divider} from '@/components/Card';
 import {Touchable} from '@/components/Touchable';
 import {BUTTON_HEIGHT, SCREEN_PADDING} from '@/theme/metrics';
 import type {ColorName} from '@/theme/themes';
@@ -19,6 +20,11 @@ export const emptyListStyle = {paddingTop: 24};
 export const RowContent = styled.View`
   padding: 0 ${SCREEN_PADDING}px;
   background-color: ${({theme}) => theme.colors.surface};
+`;
+
+/** Adds no height, because FlashList ignores a change of one pixel in a recycled row. */
+export const RowDivider = styled(Divider)`
+  margin-bottom: -1px;
 `;
 
 export const SwipeActions = styled.View`

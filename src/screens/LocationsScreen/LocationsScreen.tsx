@@ -1,7 +1,9 @@
+import {useAtomValue} from 'jotai';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapIcon from 'lucide-react-native/icons/map';
 import {useState} from 'react';
 
+import {worldsAtom} from '@/atoms/database';
 import {IconButton} from '@/components/IconButton';
 import {PositionBanner} from '@/components/PositionBanner';
 import {ScreenHeader} from '@/components/ScreenHeader';
@@ -19,13 +21,13 @@ import {LocationsMenuSheet} from './components/LocationsMenuSheet';
 import {NoLocationsState} from './components/NoLocationsState';
 import {SortSheet} from './components/SortSheet';
 import {useLocationList} from './useLocationList';
-import {useWorldName} from './useWorldName';
 
 type SheetName = 'add' | 'menu' | 'sort' | 'position';
 
 export function LocationsScreen({navigation, route}: ScreenProps<'Locations'>) {
   const {worldId} = route.params;
-  const worldName = useWorldName(worldId);
+  const worlds = useAtomValue(worldsAtom);
+  const worldName = worlds.find(({id}) => id === worldId)?.name ?? '';
   const position = usePlayerPosition(worldId);
   const list = useLocationList(worldId, position);
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null);

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 
 import {
   EMPTY_FILTER,
@@ -26,9 +26,8 @@ export function useLocationList(
   const filterControls = useLocationFilter(tags, EMPTY_FILTER);
   const [query, setQuery] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
-  const deferredQuery = useDeferredValue(query);
   // The index is built while the keyboard opens: after the list appears, before the first keystroke.
-  const isSearching = isSearchFocused || deferredQuery !== '';
+  const isSearching = isSearchFocused || query !== '';
 
   const sortedLocations = useMemo(
     () => sortLocations(locations, sortOrder, calculateDistance),
@@ -47,10 +46,8 @@ export function useLocationList(
   );
   const matchingLocations = useMemo(
     () =>
-      searchIndex
-        ? searchLocations(searchIndex, deferredQuery)
-        : filteredLocations,
-    [searchIndex, deferredQuery, filteredLocations],
+      searchIndex ? searchLocations(searchIndex, query) : filteredLocations,
+    [searchIndex, query, filteredLocations],
   );
 
   return {

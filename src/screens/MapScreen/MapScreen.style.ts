@@ -37,6 +37,8 @@ export const BottomControls = styled(PassThrough)`
 export const FloatingCard = styled.View`
   border-radius: ${RADII.field}px;
   background-color: ${({theme}) => theme.colors.surface};
+  border-width: ${({theme}) => (theme.isDark ? 1 : 0)}px;
+  border-color: ${({theme}) => theme.colors.border};
   box-shadow: 0 2px 8px rgba(0, 0, 0, 0.14);
 `;
 

@@ -8,6 +8,7 @@ import {
   buildPortalLink,
   buildPortalPair,
 } from '../../../test/builders';
+import {selectFilterOption} from '../../../test/locationList';
 import {renderApp} from '../../../test/renderApp';
 import {
   advanceTime,
@@ -112,14 +113,23 @@ describe('content', () => {
 
   test('starts with the filter of the list', async () => {
     await openList();
-    await pressButton('Type');
-    await pressControl('checkbox', 'Farm');
-    await pressButton('Done');
+    await selectFilterOption('Type', 'Farm');
 
     await pressMapButton();
 
     expect(queryMarker('Iron farm')).toBeOnTheScreen();
     expect(queryMarker('Home')).toBeNull();
+  });
+
+  test('clears the filters and keeps the dimension', async () => {
+    await openMap();
+    await pressButton('Dimension: Overworld');
+    await pressControl('radio', 'Nether');
+    await selectFilterOption('Type', 'Farm');
+
+    await pressButton('Clear filters');
+
+    expect(queryMarker('Fortress')).toBeOnTheScreen();
   });
 
   test('explains an empty dimension', async () => {

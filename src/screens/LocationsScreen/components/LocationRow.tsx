@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {memo} from 'react';
 
 import {deleteLocationAtom} from '@/atoms/deleteLocation';
-import {CardSegment, Divider} from '@/components/Card';
+import {CardSegment} from '@/components/Card';
 import {LocationSummary} from '@/components/LocationSummary';
 import {Touchable} from '@/components/Touchable';
 import {formatLocationDistance} from '@/domain/format/formatLocationDistance';
@@ -73,7 +73,7 @@ export const LocationRow = memo(
       <CardSegment $isFirst={isFirst} $isLast={isLast}>
         <SwipeableRow itemId={location.id} actions={actions} {...swipeProps}>
           <S.RowContent>
-            {!isFirst && <Divider />}
+            {!isFirst && <S.RowDivider />}
             <Touchable
               aria-label={location.name}
               accessibilityHint={formatHint(location, distanceText)}

@@ -49,7 +49,7 @@ export function MapCanvas({content, camera}: MapCanvasProps) {
         <LinearGradient
           start={{x: 0, y: scrimHeight - HEADER_HEIGHT / 2}}
           end={{x: 0, y: scrimHeight}}
-          colors={[`${ground}E6`, `${ground}00`]}
+          colors={[`${ground}F2`, `${ground}00`]}
         />
       </Rect>
     </Canvas>

@@ -45,8 +45,7 @@ export function ViewportStatus({
       accessible
       aria-label={describeViewport(camera.restingViewport)}
       accessibilityActions={PAN_ACTIONS.map(({name}) => ({name, label: name}))}
-      onAccessibilityAction={handleAction}
-      pointerEvents="none">
+      onAccessibilityAction={handleAction}>
       <ScaleBar camera={camera} />
     </S.ScaleContainer>
   );

@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
+import {pressButton, pressControl} from './userActions';
+
 /** Matches "Base, Overworld, …", the start of a location row's hint. */
 const ROW_HINT_PATTERN = /^\w+, (Overworld|Nether|End), /;
 
@@ -14,4 +16,10 @@ export function getListedNames(): string[] {
 /** FlashList positions recycled rows absolutely, so their order in the tree is arbitrary. */
 function getRowOffset(element): number {
   return element.props.style?.top ?? getRowOffset(element.parent);
+}
+
+export async function selectFilterOption(chipName, optionName) {
+  await pressButton(chipName);
+  await pressControl('checkbox', optionName);
+  await pressButton('Done');
 }
