@@ -263,3 +263,24 @@ describe('unfinished trip', () => {
     expect(screen.queryByText('Continue to Home')).toBeNull();
   });
 });
+
+describe('screens under the guide', () => {
+  test('do not re-render on a position update', async () => {
+    await openGuide();
+
+    await enterPosition({Z: '40'});
+
+    expect(
+      screen.getByText(/100 blocks away/, {includeHiddenElements: true}),
+    ).toBeOnTheScreen();
+  });
+
+  test('show the new position once the guide closes', async () => {
+    await openGuide();
+    await enterPosition({Z: '40'});
+
+    await pressButton('Close');
+
+    expect(screen.getByText(/60 blocks away/)).toBeOnTheScreen();
+  });
+});

@@ -6,9 +6,17 @@ import {AppText} from '@/components/AppText';
 import {Row} from '@/components/Stack';
 import {formatCount, formatInteger} from '@/domain/format/numbers';
 import type {ActiveGuidance} from '@/domain/guidance/guidance';
+import type {TextVariant} from '@/theme/typography';
 
-/** The number of characters that fit beside the compass at the largest text size. */
-const MAX_COMPACT_DISTANCE_LENGTH = 3;
+const NON_BREAKING_HYPHEN = '\u2011';
+
+/** Returns the largest variant at which distanceText fits beside the compass. */
+function getCompactDistanceVariant(distanceText: string): TextVariant {
+  if (distanceText.length <= '999'.length) {
+    return 'distance';
+  }
+  return distanceText.length <= '999,999'.length ? 'largeTitle' : 'title';
+}
 
 interface CueReadoutProps {
   guidance: ActiveGuidance;
@@ -22,8 +30,6 @@ export function CueReadout({guidance, isCompact}: CueReadoutProps) {
     : undefined;
   const cueText = portalStep?.title ?? guidance.cueText;
   const distanceText = formatInteger(guidance.legDistance);
-  const isDistanceReduced =
-    isCompact && distanceText.length > MAX_COMPACT_DISTANCE_LENGTH;
   const isLive = guidance.trackingStatus !== 'off';
 
   useEffect(() => {
@@ -39,7 +45,7 @@ export function CueReadout({guidance, isCompact}: CueReadoutProps) {
         role="heading"
         variant={isCompact ? 'title' : 'largeTitle'}
         align="center">
-        {cueText}
+        {cueText.replace('-', NON_BREAKING_HYPHEN)}
       </AppText>
       {portalStep ? (
         <AppText variant="secondary" color="secondaryText" align="center">
@@ -51,7 +57,9 @@ export function CueReadout({guidance, isCompact}: CueReadoutProps) {
           aria-label={formatCount(guidance.legDistance, 'block')}
           $wrap>
           <AppText
-            variant={isDistanceReduced ? 'largeTitle' : 'distance'}
+            variant={
+              isCompact ? getCompactDistanceVariant(distanceText) : 'distance'
+            }
             isTabular
             numberOfLines={1}
             adjustsFontSizeToFit>

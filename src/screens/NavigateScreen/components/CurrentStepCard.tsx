@@ -4,6 +4,7 @@ import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {Column} from '@/components/Stack';
 import type {ActiveGuidance} from '@/domain/guidance/guidance';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 
 import {getNextPortalStep} from '../getNextPortalStep';
 import * as S from '../NavigateScreen.style';
@@ -17,6 +18,7 @@ export function CurrentStepCard({
   guidance: ActiveGuidance;
   onPress: () => void;
 }) {
+  const isCompact = useIsCompactScreen();
   const {steps, currentStepIndex, progressText, routeOptions} = guidance;
   const currentStep = steps[currentStepIndex];
   if (!currentStep || (steps.length === 1 && routeOptions.length === 0)) {
@@ -29,7 +31,9 @@ export function CurrentStepCard({
       aria-label="Show route"
       accessibilityHint={`${currentStep.title}. ${warning ?? progressText}`}
       onPress={onPress}>
-      <StepIcon step={nextPortalStep ?? currentStep} size={36} />
+      {!isCompact && (
+        <StepIcon step={nextPortalStep ?? currentStep} size={36} />
+      )}
       <Column $fill>
         <AppText variant="secondary" weight="semiBold" numberOfLines={1}>
           {currentStep.title}

@@ -8,9 +8,13 @@ import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {IconCircle} from '@/components/IconCircle';
 import {Column} from '@/components/Stack';
-import {formatCoordinates, formatSpacedCoordinates} from '@/domain/format/numbers';
+import {
+  formatCoordinates,
+  formatSpacedCoordinates,
+} from '@/domain/format/numbers';
 import type {Guidance} from '@/domain/guidance/guidance';
 import {formatFacing} from '@/domain/guidance/text/directionText';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import {DIMENSION_LABELS} from '@/models/dimension';
 
 import * as S from '../NavigateScreen.style';
@@ -23,9 +27,11 @@ interface PositionCardProps {
 }
 
 function PositionSummary({
-  guidance: {pose, poseUpdatedAt, isPoseStale},
+  guidance: {pose, poseUpdatedAt, isPoseStale, trackingStatus},
   isLowPower,
 }: PositionCardProps) {
+  // The camera thumbnail leaves no room for the facing on a compact screen.
+  const isNarrow = useIsCompactScreen() && trackingStatus !== 'off';
   if (pose === null) {
     return (
       <Column $fill>
@@ -37,7 +43,9 @@ function PositionSummary({
     );
   }
   const facingText =
-    pose.facingDeg === null ? '' : `${formatFacing(pose.facingDeg)} · `;
+    pose.facingDeg === null || isNarrow
+      ? ''
+      : `${formatFacing(pose.facingDeg)} · `;
   return (
     <Column $fill>
       <AppText weight="semiBold" isTabular>
@@ -65,6 +73,7 @@ export function PositionCard({
   ...summaryProps
 }: PositionCardProps & {onEdit: () => void; onAimCamera: () => void}) {
   const {trackingStatus, isPoseStale, pose} = summaryProps.guidance;
+  const isCompact = useIsCompactScreen();
   const accessibilityHint = pose
     ? `You are at ${formatCoordinates(pose)}`
     : undefined;
@@ -86,10 +95,11 @@ export function PositionCard({
       aria-label="Edit position"
       accessibilityHint={accessibilityHint}
       onPress={onEdit}>
-      {isPoseStale ? (
-        <IconCircle icon={ClockAlert} tone="warning" />
-      ) : (
-        <IconCircle icon={LocateFixed} />
+      {!isCompact && (
+        <IconCircle
+          icon={isPoseStale ? ClockAlert : LocateFixed}
+          tone={isPoseStale ? 'warning' : 'primary'}
+        />
       )}
       <PositionSummary {...summaryProps} />
       <Icon icon={Pencil} size={20} />

@@ -19,18 +19,16 @@ interface RouteSheetProps extends SheetVisibilityProps {
 }
 
 function getRemainingLegs({route, currentStepIndex, pose}: ActiveGuidance) {
-  return route.steps
-    .slice(currentStepIndex)
-    .flatMap((step, index) =>
-      step.kind === 'travel'
-        ? [
-            {
-              start: index === 0 && pose ? pose : step.origin,
-              end: step.destination,
-            },
-          ]
-        : [],
-    );
+  return route.steps.slice(currentStepIndex).flatMap((step, index) =>
+    step.kind === 'travel'
+      ? [
+          {
+            start: index === 0 && pose ? pose : step.origin,
+            end: step.destination,
+          },
+        ]
+      : [],
+  );
 }
 
 export function RouteSheet({

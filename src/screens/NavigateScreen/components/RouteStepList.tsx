@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import {AppText} from '@/components/AppText';
 import {Badge} from '@/components/Badge';
 import {IconCircle} from '@/components/IconCircle';
-import {Column, Row, Spacer} from '@/components/Stack';
+import {Column} from '@/components/Stack';
 import type {GuidanceStep} from '@/domain/guidance/guidance';
 
 import {getStepColor, StepIcon} from './StepIcon';
@@ -35,20 +35,12 @@ export function RouteStepList({
               )}
             </Column>
             <StepText>
-              <Row $gap={6}>
-                <AppText
-                  weight="semiBold"
-                  color={isCompleted ? 'secondaryText' : 'text'}>
-                  {step.title}
-                </AppText>
-                {index === currentStepIndex && (
-                  <Badge label="Now" tone="primary" />
-                )}
-                <Spacer />
-                <Duration variant="secondary" color="secondaryText" isTabular>
-                  {step.durationText}
-                </Duration>
-              </Row>
+              <AppText
+                weight="semiBold"
+                color={isCompleted ? 'secondaryText' : 'text'}>
+                {step.title}
+              </AppText>
+
               <AppText variant="caption" color="secondaryText">
                 {step.caption}
               </AppText>
@@ -58,6 +50,16 @@ export function RouteStepList({
                 </AppText>
               )}
             </StepText>
+            <StepTiming>
+              {step.durationText !== null && (
+                <AppText variant="secondary" color="secondaryText" isTabular>
+                  {step.durationText}
+                </AppText>
+              )}
+              {index === currentStepIndex && (
+                <Badge label="Now" tone="primary" />
+              )}
+            </StepTiming>
           </StepRow>
         );
       })}
@@ -83,6 +85,6 @@ const StepText = styled.View`
   padding-bottom: 15px;
 `;
 
-const Duration = styled(AppText)`
-  flex-shrink: 0;
+const StepTiming = styled.View`
+  align-items: flex-end;
 `;

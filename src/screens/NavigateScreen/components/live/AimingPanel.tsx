@@ -22,10 +22,7 @@ export type AimingResult = CoordinateReading | null | 'failed';
 function AimingStatus({result}: {result: AimingResult}) {
   if (result === null) {
     return (
-      <Notice
-        icon={ScanLine}
-        message="Prop your phone up with the coordinates in the box. Pinch to zoom."
-      />
+      <Notice icon={ScanLine} message="Prop up your phone. Pinch to zoom." />
     );
   }
   if (result === 'failed') {
