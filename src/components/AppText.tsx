@@ -40,6 +40,8 @@ export function AppText({
         weight && {fontFamily: FONTS[weight]},
         isTabular && styles.tabular,
         style,
+        // iOS cannot shrink a fixed line height, and falls back to a 4 pt font.
+        textProps.adjustsFontSizeToFit && {lineHeight: undefined},
       ]}
     />
   );

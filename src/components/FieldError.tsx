@@ -1,6 +1,9 @@
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+
 import {AppText} from './AppText';
 
 export function FieldError({message}: {message: string | undefined}) {
+  useAnnouncement(message);
   if (message === undefined) {
     return null;
   }

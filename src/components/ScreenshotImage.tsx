@@ -7,7 +7,7 @@ import {Icon} from './Icon';
 
 interface ScreenshotImageProps {
   uri: string;
-  /** Shows the whole image at full resolution instead of cropping it to fill the parent. */
+  /** Shows the whole image, sharp enough to zoom, instead of cropping it to fill the parent. */
   isUncropped?: boolean;
 }
 
@@ -24,8 +24,9 @@ export function ScreenshotImage({uri, isUncropped}: ScreenshotImageProps) {
       </Placeholder>
     );
   }
+  const SizedImage = isUncropped ? OversampledImage : FillImage;
   return (
-    <FillImage
+    <SizedImage
       aria-label="Screenshot"
       accessibilityIgnoresInvertColors
       source={{uri}}
@@ -39,6 +40,16 @@ export function ScreenshotImage({uri, isUncropped}: ScreenshotImageProps) {
 const FillImage = styled.Image`
   width: 100%;
   height: 100%;
+`;
+
+/** iOS decodes an image at its layout size, so this one is laid out at twice its displayed size. */
+const OversampledImage = styled.Image`
+  position: absolute;
+  top: -50%;
+  left: -50%;
+  width: 200%;
+  height: 200%;
+  transform: scale(0.5);
 `;
 
 const Placeholder = styled.View`

@@ -44,7 +44,8 @@ export function BottomSheet(props: BottomSheetProps) {
 
   return (
     <S.Overlay
-      aria-modal={isVisible}
+      accessibilityViewIsModal={isVisible && hasBackdrop}
+      onAccessibilityEscape={onClose}
       aria-hidden={!isVisible}
       pointerEvents={isVisible ? 'box-none' : 'none'}>
       <Modal

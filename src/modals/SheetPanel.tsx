@@ -13,6 +13,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
 import {Row} from '@/components/Stack';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 
 import * as S from './BottomSheet.style';
@@ -46,6 +47,7 @@ export function SheetPanel({
   isFullHeight,
   children,
 }: SheetPanelProps) {
+  useAnnouncement(title);
   const marginTop = useSafeAreaInsets().top + 8;
   const paddingBottom = useBottomPadding();
   const dragDistance = useSharedValue(0);

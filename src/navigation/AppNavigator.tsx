@@ -31,6 +31,8 @@ export function AppNavigator() {
         screenOptions={{
           headerShown: false,
           freezeOnBlur: true,
+          // From iOS 26 the default makes any rightward drag go back, even on the map.
+          fullScreenGestureEnabled: false,
           contentStyle: {backgroundColor: colors.background},
         }}>
         <Stack.Screen name="Worlds" component={WorldsScreen} />

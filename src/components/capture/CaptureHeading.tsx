@@ -1,8 +1,9 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {type PropsWithChildren, useEffect} from 'react';
-import {AccessibilityInfo, ActivityIndicator} from 'react-native';
+import {type PropsWithChildren} from 'react';
+import {ActivityIndicator} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
 
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import type {ColorName} from '@/theme/themes';
 
@@ -26,10 +27,7 @@ export function CaptureHeading({
 }: CaptureHeadingProps) {
   const {colors} = useTheme();
   const isCompact = useIsCompactScreen();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Container $gap={4} $wrap>

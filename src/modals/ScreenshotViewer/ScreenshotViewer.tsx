@@ -56,7 +56,7 @@ export function ScreenshotViewer({
     <ThemeProvider theme={darkTheme}>
       <Container
         role="dialog"
-        aria-modal
+        accessibilityViewIsModal
         aria-label="Screenshot viewer"
         onAccessibilityEscape={onClose}
         style={{paddingTop, paddingBottom}}>

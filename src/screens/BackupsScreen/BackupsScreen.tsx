@@ -1,10 +1,9 @@
 import {CommonActions} from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
 import {match} from 'ts-pattern';
 
-import {IconButton} from '@/components/IconButton';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
+import {useStepBack} from '@/hooks/useStepBack';
 import type {ScreenProps} from '@/navigation/ScreenParams';
 
 import {BackupContents} from './components/BackupContents';
@@ -17,6 +16,11 @@ import {useBackupsFlow} from './useBackupsFlow';
 
 export function BackupsScreen({navigation, route}: ScreenProps<'Backups'>) {
   const flow = useBackupsFlow(route.params);
+  // A transfer that another screen started goes back to that screen.
+  const startsAtOverview = !route.params.worldId && !route.params.document;
+  const hasPreviousStep =
+    flow.step.name !== 'overview' && flow.step.name !== 'restored';
+  useStepBack(startsAtOverview && hasPreviousStep, flow.closeStep);
 
   function handleRestored(message: string) {
     flow.showRestored(message);
@@ -31,11 +35,7 @@ export function BackupsScreen({navigation, route}: ScreenProps<'Backups'>) {
 
   return (
     <ScreenLayout>
-      <ScreenHeader title="Backups">
-        {flow.step.name === 'contents' && (
-          <IconButton icon={X} label="Cancel" onPress={flow.closeStep} />
-        )}
-      </ScreenHeader>
+      <ScreenHeader title="Backups" />
       {match(flow.step)
         .with({name: 'overview'}, () => (
           <BackupsOverview

@@ -2,6 +2,7 @@ import {match} from 'ts-pattern';
 
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {useDiscardGuard} from '@/hooks/useDiscardGuard';
+import {useStepBack} from '@/hooks/useStepBack';
 import {DiscardSheet} from '@/modals/DiscardSheet';
 import type {ScreenProps} from '@/navigation/ScreenParams';
 
@@ -14,7 +15,6 @@ import {ResultStep} from './components/ResultStep';
 import {SourceStep} from './components/SourceStep';
 import {getPreviousStep} from './ImportStep';
 import {useImportFlow} from './useImportFlow';
-import {useStepBack} from './useStepBack';
 import {useTargetWorld} from './useTargetWorld';
 
 export function ImportScreen({route}: ScreenProps<'Import'>) {

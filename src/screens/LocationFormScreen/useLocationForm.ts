@@ -8,6 +8,7 @@ import {databaseAtom} from '@/atoms/database';
 import {toastAtom} from '@/atoms/toast';
 import {formatCoordinateTexts} from '@/domain/format/formatCoordinateTexts';
 import {getLocationDetails} from '@/domain/locations/getLocationDetails';
+import {findPlayerPosition} from '@/domain/worlds/findPlayerPosition';
 import type {CoordinateReading} from '@/models/coordinateReading';
 import type {Database} from '@/models/database';
 import {
@@ -29,9 +30,7 @@ function createInitialState(
   {worldId, locationId = createId(), prefill}: FormParams,
 ) {
   const details = getLocationDetails(database, locationId);
-  const player = database.playerPositions.find(
-    position => position.worldId === worldId,
-  );
+  const player = findPlayerPosition(database.playerPositions, worldId);
   return {
     ids: {id: locationId, worldId},
     isEditing: details !== null,

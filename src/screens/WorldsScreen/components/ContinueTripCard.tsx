@@ -12,6 +12,7 @@ import {IconButton} from '@/components/IconButton';
 import {Column} from '@/components/Stack';
 import {formatCount} from '@/domain/format/numbers';
 import {createStoredTrip} from '@/domain/guidance/createStoredTrip';
+import {findLocation} from '@/domain/locations/getLocationDetails';
 import {useFocusedAtomValue} from '@/hooks/useFocusedAtomValue';
 import type {Database} from '@/models/database';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
@@ -22,7 +23,7 @@ import * as S from '../WorldsScreen.style';
 function describeActiveTrip(database: Database) {
   const {activeTrip, locations, worlds} = database;
   const target =
-    activeTrip && locations.find(({id}) => id === activeTrip.targetLocationId);
+    activeTrip && findLocation(locations, activeTrip.targetLocationId);
   if (!target) {
     return null;
   }
