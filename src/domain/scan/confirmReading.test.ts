@@ -21,10 +21,15 @@ test('does not confirm a position after four readings', () => {
   expect(confirmReading(buildReadings(4))).toBeNull();
 });
 
-test('needs one more reading for each repetition of a competing position', () => {
+test('returns null while the margin over a competing position is four', () => {
   const misreads = buildReadings(2, {z: 340});
 
   expect(confirmReading([...misreads, ...buildReadings(6)])).toBeNull();
+});
+
+test('confirms once the margin over a competing position is five', () => {
+  const misreads = buildReadings(2, {z: 340});
+
   expect(confirmReading([...misreads, ...buildReadings(7)])).toEqual(READING);
 });
 

@@ -216,6 +216,12 @@ describe('clipboard and chat', () => {
       {x: 17, y: null, z: -41},
     ],
     [
+      'axis labels after the values',
+      '120x 64y -341z',
+      {x: 120, y: 64, z: -341},
+    ],
+    ['a JSON object', '{"x":120,"y":64,"z":-341}', {x: 120, y: 64, z: -341}],
+    [
       'a JourneyMap waypoint in any order',
       '[z:-340, dim:-1, name:Camp 2, x:120,y:64]',
       {x: 120, y: 64, z: -340, dimension: 'nether'},
@@ -277,6 +283,9 @@ describe('bare numbers', () => {
       {x: 100, y: 64, z: 200},
     ],
     ['the first of two triples', 'from 1 2 3 to 4 5 6', {x: 1, y: 2, z: 3}],
+    ['semicolons', '100;64;-200', {x: 100, y: 64, z: -200}],
+    ['full-width commas', '100，64，-200', {x: 100, y: 64, z: -200}],
+    ['plus signs', '+100 +64 -200', {x: 100, y: 64, z: -200}],
     ['spreadsheet cells', '100\t64\t-200\r\n', {x: 100, y: 64, z: -200}],
   ])('reads %s', (_title, text, expected) => {
     expect(parseCoordinateText(text)).toMatchObject(expected);
@@ -323,6 +332,9 @@ test.each([
   ['four numbers', 'Base 2 100 64 -200'],
   ['a dash that is either a separator or a minus', 'Base - 100 64 200'],
   ['a comma that is either kind of separator', '1,234, -567'],
+  ['a point that is either kind of separator', 'X: 1.234 Z: -567'],
+  ['values under an X Z Y heading', 'x z y: 120 -34 64'],
+  ['a targeted block with a misread label', 'Lookinq at: 118 63 -341'],
   ['a large number', '1,000,000 diamonds'],
   ['a relative teleport', '/tp @s ~ ~ 100 90 0'],
   ['empty text', ''],
@@ -371,6 +383,7 @@ describe('dimension', () => {
     ['minecraft: the nether FC: 0', 'nether'],
     ['Biome: minecraft:the_end', null],
     ['#minecraft:overworld_carver_replaceables', null],
+    ['#minecraft:overworld carver replaceables', null],
     ['minecraft:nether_portal', null],
     ['next to the nether portal', null],
   ])('of "%s" is %s', (line, expected) => {

@@ -8,6 +8,7 @@ import {
   parseTeleportCommand,
   parseXaeroWaypoint,
 } from './text/clipboardFormats';
+import {XZY_HEADING_PATTERN} from './text/commonPatterns';
 import {isDebugOverlayText, parseDebugOverlay} from './text/debugOverlay';
 import {findBiome} from './text/findBiome';
 import {findDimension} from './text/findDimension';
@@ -23,7 +24,7 @@ const MAX_ABSOLUTE_Y = 99_999;
 const YAW_DECIMAL_COUNT = 2;
 
 function parseUnlabelledPosition(text: string): PositionResult {
-  if (isDebugOverlayText(text)) {
+  if (isDebugOverlayText(text) || XZY_HEADING_PATTERN.test(text)) {
     return null;
   }
   return (

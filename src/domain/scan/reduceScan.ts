@@ -4,7 +4,7 @@ import type {CoordinateReading} from '@/models/coordinateReading';
 
 import {confirmReading} from './confirmReading';
 
-/** Older readings lose their vote, since the player may have moved. */
+/** Older readings are discarded, since the player may have moved. */
 const READING_WINDOW_SIZE = 12;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
@@ -17,7 +17,7 @@ export interface ScanState {
   consecutiveFailureCount: number;
 }
 
-export type ScanEvent =
+type ScanEvent =
   | {type: 'recognized'; reading: CoordinateReading | null}
   | {type: 'failed'}
   | {type: 'timed-out'}
@@ -39,7 +39,7 @@ function addReading(
   reading: CoordinateReading | null,
 ): ScanState {
   if (reading === null) {
-    // Most frames have no coordinates. The same object spares them a render.
+    // Most frames have no coordinates. Returning the same object avoids a render.
     return state.consecutiveFailureCount === 0
       ? state
       : {...state, consecutiveFailureCount: 0};

@@ -14,7 +14,7 @@ const BLOCK_LINE = new RegExp(
 );
 
 const OVERLAY_MARKER =
-  /XYZ:|Block:|Chunks?[:[]|Facing:|\(Towards|[Tt]argeted|Looking at|-relative|Biome: ?minecraft|FC:|^E:|\bE: ?\d+[,/]\d|\bC: ?\d+\/|\d fps|\d in (?:-?\d+ -?\d|r\.)/m;
+  /XYZ:|Block:|Chunks?[:[]|Facing:|\(Towards|[Tt]ar[gq9]eted|Lookin[gq9] at|-relative|Biome: ?minecraft|FC:|^E:|\bE: ?\d+[,/]\d|\bC: ?\d+\/|\d fps|\d in (?:-?\d+ -?\d|r\.)/m;
 
 /** True for F3 text, which has many triples that are not the player's position. */
 export function isDebugOverlayText(text: string): boolean {

@@ -2,7 +2,7 @@ import type {Dimension} from '@/models/dimension';
 
 const DIMENSION_PATTERNS = [
   // The End's id is also a biome id, and "overworld" also starts block tags.
-  /minecraft(?<!Biome\W{0,3}minecraft)[:.$] ?(?:the[-_ ]?(?=nether|end)|(?=overworld))(overworld|nether|end)\b/,
+  /minecraft(?<!(?:Biome\W{0,3}|#)minecraft)[:.$] ?(?:the[-_ ]?(?=nether|end)|(?=overworld))(overworld|nether|end)\b/,
   // Xaero's Minimap.
   /Internal-(?:the[-_])?(overworld|nether|end)-/,
   // JourneyMap.

@@ -1,3 +1,4 @@
+const CJK_COMMA = /[，、]/g;
 /** Any horizontal whitespace but a single space. */
 const IRREGULAR_WHITESPACE = /[^\S\n](?:[^\S\n]+|(?<! ))/g;
 /**
@@ -6,7 +7,10 @@ const IRREGULAR_WHITESPACE = /[^\S\n](?:[^\S\n]+|(?<! ))/g;
  */
 const MINUS_SIGN = /[-‐-―−－](?:(?<=[:：=,/([] ?.|^.|\d -|−) )?(?=\d)/gm;
 
-/** Collapses horizontal whitespace and attaches every minus sign to its number as "-". */
+/** Normalizes commas and horizontal whitespace, and attaches every minus sign to its number as "-". */
 export function normalizeText(text: string): string {
-  return text.replace(IRREGULAR_WHITESPACE, ' ').replace(MINUS_SIGN, '-');
+  return text
+    .replace(CJK_COMMA, ', ')
+    .replace(IRREGULAR_WHITESPACE, ' ')
+    .replace(MINUS_SIGN, '-');
 }

@@ -1,6 +1,6 @@
 import {isValueInBlock, type PositionResult} from './parsedPosition';
 import {parseValueFields, UNKNOWN_Y} from './parseValueFields';
-import {INTEGER, LAST_NUMBER_END} from './patternFragments';
+import {INTEGER, LAST_NUMBER_END, NUMBER_START} from './patternFragments';
 
 interface AxisField {
   value: string;
@@ -12,12 +12,17 @@ type AxisFields = Partial<Record<string, AxisField>>;
 
 const VALUE = String.raw`(-?\d+(?:[.,]\d+)*)`;
 const AXIS_FIELD = new RegExp(
-  String.raw`\b([xyz]) ?[:=] ?${VALUE}(?:(?=,[a-z])|${LAST_NUMBER_END})(?: \((${INTEGER})\) ?/)?`,
+  String.raw`\b([xyz])"? ?[:=] ?${VALUE}(?:(?=,"?[a-z])|${LAST_NUMBER_END})(?: \((${INTEGER})\) ?/)?`,
   'gi',
 );
 /** Without colons the labels must be adjacent and in order, since "x64" is also a quantity. */
 const AXIS_SEQUENCE = new RegExp(
   String.raw`\bx ?${VALUE},? (?:y ?${VALUE},? )?z ?${VALUE}${LAST_NUMBER_END}`,
+  'i',
+);
+/** "120x 64y -341z". */
+const AXIS_SUFFIX_SEQUENCE = new RegExp(
+  String.raw`${NUMBER_START}(${INTEGER})x,? (?:(${INTEGER})y,? )?(${INTEGER})z\b`,
   'i',
 );
 
@@ -46,7 +51,8 @@ function resolveCoordinate(value: number, {block}: AxisField): number | null {
 }
 
 function parseAxisSequence(text: string): PositionResult {
-  const [, x, y = UNKNOWN_Y, z] = AXIS_SEQUENCE.exec(text) ?? [];
+  const [, x, y = UNKNOWN_Y, z] =
+    AXIS_SEQUENCE.exec(text) ?? AXIS_SUFFIX_SEQUENCE.exec(text) ?? [];
   return x && z ? parseValueFields([x, y, z]) : null;
 }
 

@@ -5,6 +5,7 @@ export const UNKNOWN_Y = '~';
 /** The game writes no leading zeros, unlike dates and digit groups. */
 const PLAIN_NUMBER = /^-?(?:0|[1-9]\d*)(?:\.\d+)?$/;
 const GROUPED_NUMBER = /^-?[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?$/;
+const POINT_GROUPED_INTEGER = /^-?[1-9]\d{0,2}\.\d{3}$/;
 
 export function hasThousandsSeparator(field: string): boolean {
   return GROUPED_NUMBER.test(field);
@@ -36,7 +37,10 @@ export function parseValueFields(fields: string[]): ParsedPosition | null {
   const isValid = (hasY ? [x, y, z] : [x, z]).every(value =>
     PLAIN_NUMBER.test(value),
   );
-  return isValid
+  // Text without Y comes from a map, where "1.234" is 1234 in many locales.
+  const isAmbiguous =
+    !hasY && [x, z].some(value => POINT_GROUPED_INTEGER.test(value));
+  return isValid && !isAmbiguous
     ? {x: Number(x), y: hasY ? Number(y) : null, z: Number(z)}
     : null;
 }

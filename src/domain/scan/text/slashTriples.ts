@@ -1,3 +1,4 @@
+import {DATE_PATTERN} from './commonPatterns';
 import {convertMatchToPosition, type ParsedPosition} from './parsedPosition';
 import {NUMBER_END, NUMBER_START} from './patternFragments';
 
@@ -14,7 +15,6 @@ const SLASH_TRIPLE = new RegExp(
 const XYZ_LABEL_AT_END = /XYZ\W{0,3}$/i;
 const MAX_XYZ_LABEL_LENGTH = 6;
 const DIGITS_AND_SLASHES = /^[\d/]+$/;
-const DATE = /^(?:[0-3]?\d\/[0-3]?\d\/(?:20)?\d\d|20\d\d\/[01]?\d\/[0-3]?\d)$/;
 const FRACTION = /[.,]/;
 const F3_FRACTION = /[.,] ?\d{3}/;
 
@@ -47,7 +47,7 @@ export function parseSlashTriple(text: string): ParsedPosition | null {
 /** Parses "120/64/340", which is weaker evidence: scores and counters have the same form. */
 export function parseCompactSlashTriple(text: string): ParsedPosition | null {
   const triple = [...text.matchAll(SLASH_TRIPLE)].find(
-    match => DIGITS_AND_SLASHES.test(match[0]) && !DATE.test(match[0]),
+    match => DIGITS_AND_SLASHES.test(match[0]) && !DATE_PATTERN.test(match[0]),
   );
   return convertMatchToPosition(triple ?? null);
 }

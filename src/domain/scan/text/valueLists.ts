@@ -20,7 +20,7 @@ const SUFFIX = '(?=(.{0,2}))';
 /** After a label, a period or semicolon between values is a misread comma. */
 const LABELLED_LIST = `(${VALUE}(?:(?: ?, ?|[.;]? )${VALUE})*)${SUFFIX}`;
 /** Includes the dash of "Base - 100 64 200", which may be a minus sign, to reject the list. */
-const BARE_LIST = `((?:- (?!-))?${VALUE}(?:(?: ?, ?| )${VALUE})*)[!?]*${SUFFIX}`;
+const BARE_LIST = `((?:- (?!-))?${VALUE}(?:(?: ?, ?|; ?| )${VALUE})*)[!?]*${SUFFIX}`;
 
 const XYZ_LIST = new RegExp(String.raw`XYZ ?[:=]?\s*${LABELLED_LIST}`, 'i');
 const POSITION_LIST = new RegExp(
@@ -33,6 +33,8 @@ const UNKNOWN_LABEL_LIST = new RegExp(
   'gm',
 );
 const UNLABELLED_LIST = new RegExp(NUMBER_START + BARE_LIST, 'g');
+const BEDROCK_UNKNOWN_Y = /\(y\?\)/g;
+const PLUS_SIGN = /(?<!\S)\+(?=\d)/g;
 const VALID_SUFFIX = new RegExp(`^(?! /)${NUMBER_END}`);
 
 function parseListMatch(match: RegExpMatchArray): ParsedPosition | null {
@@ -40,7 +42,7 @@ function parseListMatch(match: RegExpMatchArray): ParsedPosition | null {
   if (!VALID_SUFFIX.test(suffix)) {
     return null;
   }
-  const fields = list.split(/ , ?|[,.;]? /);
+  const fields = list.split(/ , ?|[,.;]? |;/);
   if (fields.length >= 3) {
     return parseValueFields(fields);
   }
@@ -73,8 +75,11 @@ export function parsePositionList(text: string): PositionResult {
 
 /** Parses the first list of exactly three values, such as a /locate or /tp reply. */
 export function parseBareList(text: string): ParsedPosition | null {
+  const listText = text
+    .replace(BEDROCK_UNKNOWN_Y, UNKNOWN_Y)
+    .replace(PLUS_SIGN, '');
   return (
-    findFirstTriple(text, UNKNOWN_LABEL_LIST) ??
-    findFirstTriple(text.replace(/\(y\?\)/g, UNKNOWN_Y), UNLABELLED_LIST)
+    findFirstTriple(listText, UNKNOWN_LABEL_LIST) ??
+    findFirstTriple(listText, UNLABELLED_LIST)
   );
 }
