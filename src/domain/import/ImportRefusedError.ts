@@ -1,4 +1,4 @@
-export type RefusalCode =
+type RefusalCode =
   'tooLarge' | 'largeBackup' | 'spreadsheet' | 'unreadable' | 'empty';
 
 /** The whole source is refused. `message` gives the player the cause and the fix. */

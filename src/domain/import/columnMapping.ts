@@ -35,6 +35,10 @@ export function getColumnField(
   return IMPORT_FIELDS.find(field => mapping[field] === columnIndex);
 }
 
+export function hasAxisColumns({coordinates, x, z}: ColumnMapping): boolean {
+  return (coordinates ?? x ?? z) !== undefined;
+}
+
 /** Returns the required fields that have no column. */
 export function getMissingFields(mapping: ColumnMapping): ImportField[] {
   const requiredFields: ImportField[] =

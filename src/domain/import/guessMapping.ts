@@ -1,6 +1,10 @@
 import type {Dimension} from '@/models/dimension';
 
-import {type ColumnMapping, getColumnField} from './columnMapping';
+import {
+  type ColumnMapping,
+  getColumnField,
+  hasAxisColumns,
+} from './columnMapping';
 import type {TableColumn} from './describeColumns';
 import {matchHeaders} from './matchHeaders';
 import {isMissingValue} from './values/isMissingValue';
@@ -71,8 +75,12 @@ export function guessMapping(
   mapping.name ??= findColumns(columns, mapping, isNameText)[0];
   mapping.dimension ??= findColumns(columns, mapping, parseDimension)[0];
   mapping.category ??= findColumns(columns, mapping, parseCategory)[0];
-  if ((mapping.coordinates ?? mapping.x ?? mapping.z) === undefined) {
+  if (!hasAxisColumns(mapping)) {
     Object.assign(mapping, guessAxes(columns, mapping));
+  }
+  if (mapping.name === undefined) {
+    // A description is the name when no other column has text.
+    return {...mapping, name: mapping.notes, notes: undefined};
   }
   const startsWithName =
     headers.length === 0 && mapping.name === columns[0]?.index;
@@ -85,5 +93,5 @@ export function guessDefaultDimension(
   mapping: ColumnMapping,
 ): Dimension {
   const header = headers[mapping.coordinates ?? mapping.x ?? -1] ?? '';
-  return header.split(/[\s_]/).map(parseDimension).find(Boolean) ?? 'overworld';
+  return header.split(/[\W_]/).map(parseDimension).find(Boolean) ?? 'overworld';
 }

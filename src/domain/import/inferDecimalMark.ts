@@ -1,5 +1,5 @@
 import type {ColumnMapping} from './columnMapping';
-import {getAxisCells} from './getAxisCells';
+import {AXES, getAxisCells} from './getAxisCells';
 import type {ImportTable} from './importTable';
 import {
   type DecimalMark,
@@ -22,7 +22,7 @@ function collectNumberTexts({rows}: ImportTable, mapping: ColumnMapping) {
   let hasIntegers = false;
   for (const {cells} of rows) {
     const axes = getAxisCells(cells, mapping);
-    for (const axis of ['x', 'y', 'z'] as const) {
+    for (const axis of AXES) {
       const cell = axes?.[axis];
       if (typeof cell === 'string' && SEPARATOR_PATTERN.test(cell)) {
         separatedTexts.push(cell.trim());

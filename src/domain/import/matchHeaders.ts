@@ -1,9 +1,12 @@
 import {
   type ColumnMapping,
+  hasAxisColumns,
   IMPORT_FIELDS,
   type ImportField,
 } from './columnMapping';
 import {getLookupKey} from './values/getLookupKey';
+
+const WORD_SEPARATOR_PATTERN = /[\s_.:()[\]-]+/;
 
 const AXIS_WORDS = [
   'coord',
@@ -72,6 +75,27 @@ const HEADER_KEYS: Record<ImportField, string[]> = {
   ],
 };
 
+/** Maps the first header that has X as a word, such as "Nether X", and those that differ only in that word. */
+function matchQualifiedAxes(headers: string[]): ColumnMapping {
+  const headerWords = headers.map(header =>
+    header.trim().toLowerCase().split(WORD_SEPARATOR_PATTERN),
+  );
+  const xWords = headerWords.find(words => words.includes('x')) ?? [];
+  const mapping: ColumnMapping = {};
+  for (const field of ['x', 'y', 'z', 'dimension'] as const) {
+    const expectedText = xWords
+      .map(word => (word === 'x' ? field : word))
+      .join();
+    const index = headerWords.findIndex(
+      words => words.includes(field) && words.join() === expectedText,
+    );
+    if (index >= 0) {
+      mapping[field] = index;
+    }
+  }
+  return mapping.z === undefined ? {} : mapping;
+}
+
 /** Maps the recognized headers, ignoring case, punctuation and a remark such as "(blocks)". */
 export function matchHeaders(headers: string[]): ColumnMapping {
   const keys = headers.map(header =>
@@ -87,5 +111,8 @@ export function matchHeaders(headers: string[]): ColumnMapping {
   if (mapping.x !== undefined || mapping.z !== undefined) {
     delete mapping.coordinates;
   }
-  return mapping;
+  const qualifiedMapping = matchQualifiedAxes(headers);
+  const hasOtherAxes =
+    hasAxisColumns(mapping) && mapping.x !== qualifiedMapping.x;
+  return hasOtherAxes ? mapping : {...qualifiedMapping, ...mapping};
 }

@@ -87,6 +87,7 @@ export function parseRow(
   if (problem) {
     throw new RowRejectedError(problem.reason, problem.fix);
   }
+  // One search of the row is faster than one for each field.
   if (cells.join().includes(REPLACEMENT_CHARACTER)) {
     assertDecoded(cells, mapping);
   }

@@ -30,11 +30,13 @@ function hasAnyPrefix(text: string, prefixes: string[]): boolean {
 
 function formatName(name: string): string {
   const line = joinLines(name);
-  // The first position that precedes a separator ends the name.
-  const text = POSITION_PATTERN.test(line) ? removeSeparators(line) : line;
+  if (POSITION_PATTERN.test(line)) {
+    // The first position that precedes a separator ends the name.
+    return `${NAME_LABEL} ${removeSeparators(line)}`;
+  }
   const isAmbiguous =
-    CHAT_SENDER_PATTERN.test(`${text} `) || text.startsWith(NAME_LABEL);
-  return isAmbiguous ? `${NAME_LABEL} ${text}` : text;
+    CHAT_SENDER_PATTERN.test(`${line} `) || line.startsWith(NAME_LABEL);
+  return isAmbiguous ? `${NAME_LABEL} ${line}` : line;
 }
 
 function formatBiome(biome: string): string {

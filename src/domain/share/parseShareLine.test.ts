@@ -43,6 +43,7 @@ test.each([
   '[1/9/27, 9:41:07 PM] Alex: ',
   '1/9/27, 9:41 PM - Alex: ',
   '<Alex_99> ',
+  '> ',
 ])('ignores the chat sender %j', sender => {
   expect(parseShareLine(sender + GATE_TEXT)).toEqual(GATE_FIELDS);
 });
@@ -57,4 +58,8 @@ test('accepts a hyphen in place of the em dash', () => {
 
 test('returns null for a chat line', () => {
   expect(parseShareLine('ok — see you there (maybe at 8)')).toBeNull();
+});
+
+test('returns null for two locations on one line', () => {
+  expect(parseShareLine(`Home — 1 2 3 (End) and ${GATE_TEXT}`)).toBeNull();
 });

@@ -15,7 +15,7 @@ interface OptionalFields {
 }
 
 /** The unvalidated text of each field. An omitted field is empty. */
-export interface ShareFields extends OptionalFields {
+interface ShareFields extends OptionalFields {
   name: string;
   x: string;
   y: string;
@@ -66,9 +66,15 @@ export function parseShareLine(line: string): ShareFields | null {
   if (position === null) {
     return null;
   }
+  const nameText = message.slice(0, position.index);
+  const hasTwoLocations =
+    POSITION_PATTERN.test(nameText) && !nameText.includes(NAME_LABEL);
+  if (hasTwoLocations) {
+    return null;
+  }
   const [positionText, x = '', y = '', z = '', dimension = ''] = position;
   return {
-    name: removeLabel(message.slice(0, position.index), NAME_LABEL),
+    name: removeLabel(nameText, NAME_LABEL),
     x,
     y,
     z,

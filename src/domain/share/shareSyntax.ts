@@ -14,7 +14,7 @@ export const POSITION_PATTERN =
 
 /**
  * Matches the sender of a copied chat message: "[9:41 PM] Alex: ",
- * "1/9/27, 21:41 - Alex: " or "<Alex> ".
+ * "1/9/27, 21:41 - Alex: ", "<Alex> " or the quote marker "> ".
  */
 export const CHAT_SENDER_PATTERN =
-  /^(?:\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\] [^:—]+:|[\d/.]{6,10},? \d+:\d\d[^-]{0,4}- [^:—]+:|<\w{3,16}>) /;
+  /^(?:\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\] [^:—]+:|[\d/.]{6,10},? \d+:\d\d[^-]{0,4}- [^:—]+:|<\w{3,16}>|>) /;

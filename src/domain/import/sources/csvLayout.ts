@@ -3,8 +3,7 @@ import Papa from 'papaparse';
 import {POSITION_PATTERN} from '@/domain/share/shareSyntax';
 
 import {matchHeaders} from '../matchHeaders';
-import {isNumberText} from '../values/parseNumber';
-import {isCoordinatesText} from '../values/splitCoordinates';
+import {isDataRow} from './csvRow';
 
 /** In order of precedence: a comma is the most likely to occur inside a value. */
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -20,14 +19,6 @@ export interface CsvLayout {
   dataRowCount: number;
   /** True when a space follows the delimiter, as in a typed list. */
   hasPaddedCells: boolean;
-}
-
-export function isDataRow(cells: string[]): boolean {
-  const texts = cells.map(cell => cell.trim()).filter(text => text !== '');
-  return (
-    texts.length >= 2 &&
-    (texts.filter(isNumberText).length >= 2 || texts.some(isCoordinatesText))
-  );
 }
 
 function countHeaderFields(cells: string[]): number {

@@ -28,6 +28,13 @@ test.each([
     'Pos_Z,Height,X Coord (blocks),Place name\n-340,70,120,Home',
   ],
   ['unknown headers', 'Ort;Ost;Höhe;Süd\nHome;120;70;-340'],
+  [
+    'axis letters in unknown headers',
+    'Ort;X-Wert;Z-Wert;Y-Wert\nHome;120;-340;70',
+  ],
+  ['a description and no name', 'Description,x,y,z\nHome,120,70,-340'],
+  ['Z before Y in one column', 'name,coords (x z y)\nHome,120 -340 70'],
+  ['a title in braces', '{WIP} bases\nname,x,y,z\nHome,120,70,-340'],
   ['no header', 'Home,120,70,-340'],
   ['no header and a row counter', '1,Home,120,70,-340'],
   ['no header and the name last', '120,70,-340,Home'],
@@ -84,6 +91,44 @@ test('applies a dimension heading to the rows below it', () => {
   expect(summarizeImport('name,x,z\nHome,1,2\nNETHER,,\nFort,3,4')).toEqual([
     'Home: 1 64 2 overworld',
     'Fort: 3 64 4 nether',
+  ]);
+});
+
+test.each([
+  'Name,Nether X,Nether Z,Overworld X,Overworld Z',
+  ',Nether,,Overworld,\nName,X,Z,X,Z',
+])(
+  'reads the first coordinates and their dimension under the header %j',
+  header => {
+    expect(summarizeImport(`${header}\nHub,15,-43,120,-340`)).toEqual([
+      'Hub: 15 64 -43 nether',
+    ]);
+  },
+);
+
+test('does not apply the dimension above later columns to the first coordinates', () => {
+  expect(
+    summarizeImport(',,,,Nether,\nName,X,Y,Z,X,Z\nHome,120,70,-340,15,-43'),
+  ).toEqual([HOME]);
+});
+
+test('rejects the rows of a second table with another axis order', () => {
+  expect(
+    summarizeImport('name,x,y,z\nHome,120,70,-340\nname,x,z,y\nMine,5,130,12'),
+  ).toContain('Row 4: Its X, Y and Z aren’t in the columns that row 1 names');
+});
+
+test('does not take a first row without coordinates for a header', () => {
+  expect(summarizeImport('Temple,?,?,?\nHome,120,70,-340')).toEqual([
+    HOME,
+    'Row 1: X is “?”, which isn’t a number',
+  ]);
+});
+
+test('keeps the numbers of numbered names in a file without a header', () => {
+  expect(summarizeImport('Base 1,120,-340\nBase 2,-45,130')).toEqual([
+    'Base 1: 120 64 -340 overworld',
+    'Base 2: -45 64 130 overworld',
   ]);
 });
 

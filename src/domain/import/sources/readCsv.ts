@@ -2,28 +2,26 @@ import Papa from 'papaparse';
 
 import {assertLineCount} from '../importLimits';
 import {ImportRefusedError} from '../ImportRefusedError';
-import type {ImportTable, TableRow} from '../importTable';
+import type {ImportTable} from '../importTable';
 import {quoteValue} from '../RowRejectedError';
 import {
   applyDimensionHeadings,
   parseDimensionHeading,
 } from './applyDimensionHeadings';
-import {type CsvLayout, isDataRow} from './csvLayout';
+import {
+  applyAxisOrder,
+  checkLaterHeaders,
+  findColumnGroupRow,
+  findUnrecognizedHeader,
+  formatHeaders,
+} from './csvHeader';
+import type {CsvLayout} from './csvLayout';
+import {type CsvRow, hasContent, isDataRow} from './csvRow';
 
-interface CsvRow extends TableRow {
-  cells: string[];
-}
-
-/** Excludes horizontal rules, such as the "---" row of a Markdown table. */
-const CONTENT_PATTERN = /[^\s:=-]/;
 const TOTALS_PATTERN = /^(?:(?:grand |sub)?totals?|sum|average):?$/i;
 const COMMENT_PATTERN = /^\s*(?:#(?!\d)|\/\/)/;
 /** Papa recognizes an opening quote only directly after the delimiter. */
 const PADDED_QUOTE_PATTERN = /([,;]) +("[^"\n]+")(?=\1|\n|$)/g;
-
-function hasContent(cell: string): boolean {
-  return CONTENT_PATTERN.test(cell);
-}
 
 function parseNonEmptyRows(text: string, delimiter: string): CsvRow[] {
   const {data, errors} = Papa.parse<string[]>(text, {delimiter, newline: '\n'});
@@ -38,19 +36,6 @@ function parseNonEmptyRows(text: string, delimiter: string): CsvRow[] {
   return data
     .map((cells, index) => ({rowNumber: index + 1, cells}))
     .filter(({cells}) => cells.some(hasContent));
-}
-
-/** Finds a header in unknown words: a full row without digits, directly above the first data row. */
-function findUnrecognizedHeader(rows: CsvRow[]): CsvRow | undefined {
-  const dataIndex = rows.findIndex(({cells}) => isDataRow(cells));
-  const candidate = rows[dataIndex - 1];
-  const coversData = rows[dataIndex]?.cells.every(
-    (cell, index) =>
-      !hasContent(cell) || hasContent(candidate?.cells[index] ?? ''),
-  );
-  return coversData && !/\d/.test(candidate?.cells.join() ?? '')
-    ? candidate
-    : undefined;
 }
 
 /** True for a title above the header, a comment, and the header wherever it repeats. */
@@ -96,6 +81,19 @@ function checkTotalsRow(row: CsvRow): CsvRow {
   return {...row, problem};
 }
 
+/** Returns the column headers, and the rows as `header` orders and limits them. */
+function applyHeader(allRows: CsvRow[], header: CsvRow, delimiter: string) {
+  const columnGroupRow = findColumnGroupRow(allRows, header);
+  const rows = applyAxisOrder(
+    allRows.filter(row => row !== columnGroupRow),
+    header,
+  ).map(row => checkCellCount(row, header.cells.length, delimiter));
+  return {
+    headers: formatHeaders(header, columnGroupRow),
+    rows: checkLaterHeaders(rows, header),
+  };
+}
+
 export function readCsv(
   text: string,
   {delimiter, headerIndex, hasPaddedCells}: CsvLayout,
@@ -108,17 +106,17 @@ export function readCsv(
   const header =
     allRows.find(({rowNumber}) => rowNumber === headerIndex + 1) ??
     findUnrecognizedHeader(allRows);
-  const rows = allRows
-    .filter(row => row !== header && !isIgnoredRow(row, header))
-    .map(checkTotalsRow)
-    .map(row =>
-      header ? checkCellCount(row, header.cells.length, delimiter) : row,
-    );
+  const {headers, rows} = header
+    ? applyHeader(allRows, header, delimiter)
+    : {headers: [], rows: allRows};
+  const dataRows = rows
+    .filter(row => !isIgnoredRow(row, header))
+    .map(checkTotalsRow);
   return {
     format: 'csv',
     delimiter,
-    headers: header?.cells ?? [],
-    rows: applyDimensionHeadings(rows),
-    ignoredLineCount: allRows.length - rows.length - (header ? 1 : 0),
+    headers,
+    rows: applyDimensionHeadings(dataRows),
+    ignoredLineCount: rows.length - dataRows.length - (header ? 1 : 0),
   };
 }

@@ -37,6 +37,14 @@ test.each([
   ]);
 });
 
+test('reads a dimension that is nested with the coordinates', () => {
+  expect(
+    summarizeImport(
+      '[{"name":"A","location":{"x":1,"y":2,"z":3,"dimension":"nether"}}]',
+    ),
+  ).toEqual(['A: 1 2 3 nether']);
+});
+
 test.each([
   ['"a;b"', ['a', 'b']],
   ['["a;b","c"]', ['a;b', 'c']],

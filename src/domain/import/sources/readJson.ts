@@ -9,7 +9,8 @@ import type {ImportTable} from '../importTable';
 import {readBackup} from './readBackup';
 import {tabulateRecords} from './tabulateRecords';
 
-const JSON_START_PATTERN = /^\s*(?:\/\/.*\n\s*)?(?:\[\s*)?\{/;
+/** An opening brace, unless it encloses plain words as in "{WIP} Base". */
+const JSON_START_PATTERN = /^\s*(?:\/\/.*\n\s*)?(?:\[\s*)?\{(?![^:"\n]+\})/;
 
 const backupOutlineSchema = z.object({
   format: z.literal(BACKUP_FORMAT),

@@ -31,11 +31,18 @@ test('follows the axis order of an "X Z Y" heading', () => {
   );
 });
 
+test('follows an "X Z Y" heading below a title', () => {
+  expect(summarizeImport('Bases\nx z y\nMill 410 200 68')).toContain(
+    'Mill: 410 68 200 overworld',
+  );
+});
+
 test.each([
   'Gate 2 100 64 200',
   'Hut 12abc 64 5',
   'Hut: 12 64 5abc',
   'find a temple',
+  'Updated 1/9/27',
 ])('rejects the line %j', line => {
   expect(summarizeImport(`Base: 1 2 3\n${line}`)).toContain(
     `Row 2: “${line}” has no clear coordinates`,

@@ -55,3 +55,12 @@ test('reads share text in the notes of a CSV row as notes', () => {
     summarizeImport('name,x,y,z,notes\nHome,1,2,3,Gate — 4 5 6 (End)'),
   ).toEqual(['Home: 1 2 3 overworld']);
 });
+
+test.each(['Mine: -45 12 130', 'Mine — -45 130 (Nether)'])(
+  'rejects the line %j instead of ignoring it as chat',
+  line => {
+    expect(summarizeImport(`Home — 1 2 3 (End)\n${line}`)).toContain(
+      `Row 2: “${line}” isn’t written like a shared location`,
+    );
+  },
+);

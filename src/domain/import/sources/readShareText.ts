@@ -1,6 +1,8 @@
+import {parseCoordinateText} from '@/domain/scan/parseCoordinateText';
 import {parseShareLine} from '@/domain/share/parseShareLine';
 
-import type {ImportTable} from '../importTable';
+import type {ImportTable, TableRow} from '../importTable';
+import {quoteValue} from '../RowRejectedError';
 import {splitListLine} from './splitListLine';
 import type {TextLine} from './splitTextLines';
 
@@ -24,20 +26,32 @@ function isListOnlyLine({text}: TextLine): boolean {
   return !parseShareLine(text) && splitListLine(text) !== null;
 }
 
-/** Returns null when `lines` are another format. Lines that are not share text are ignored as chat. */
-export function readShareText(lines: TextLine[]): ImportTable | null {
-  const rows = lines.flatMap(({rowNumber, text}) => {
-    const fields = parseShareLine(text);
-    return fields
-      ? [{rowNumber, cells: HEADERS.map(header => fields[header])}]
-      : [];
-  });
-  if (
-    rows.length === 0 ||
-    (!lines.some(hasShareCharacters) && lines.some(isListOnlyLine))
-  ) {
-    return null;
+function hasCoordinates(text: string): boolean {
+  return Boolean(parseCoordinateText(text) ?? splitListLine(text)?.dimension);
+}
+
+/** Returns null for a chat line. */
+function createRow({rowNumber, text}: TextLine): TableRow | null {
+  const fields = parseShareLine(text);
+  if (fields) {
+    return {rowNumber, cells: HEADERS.map(header => fields[header])};
   }
+  const problem = {
+    reason: `${quoteValue(text.trim())} isn’t written like a shared location`,
+    fix: 'Write it like “Home — 120 64 -340 (Overworld)”, or import it separately.',
+  };
+  return hasCoordinates(text) ? {rowNumber, cells: [], problem} : null;
+}
+
+export function isShareText(lines: TextLine[]): boolean {
+  return (
+    lines.some(({text}) => parseShareLine(text)) &&
+    (lines.some(hasShareCharacters) || !lines.some(isListOnlyLine))
+  );
+}
+
+export function readShareText(lines: TextLine[]): ImportTable {
+  const rows = lines.flatMap(line => createRow(line) ?? []);
   const ignoredLineCount = lines.length - rows.length;
   return {format: 'shareText', headers: [...HEADERS], rows, ignoredLineCount};
 }

@@ -11,7 +11,7 @@ import {detectCsvLayout} from './csvLayout';
 import {readCsv} from './readCsv';
 import {readJson} from './readJson';
 import {isPlainList, readPlainList} from './readPlainList';
-import {readShareText} from './readShareText';
+import {isShareText, readShareText} from './readShareText';
 import {splitTextLines} from './splitTextLines';
 
 const WORKBOOK_SIGNATURES = [
@@ -61,10 +61,12 @@ function readLines(fullText: string): ImportTable {
   }
   const lines = splitTextLines(text);
   assertLineCount(lines.length);
-  return (
-    readShareText(lines) ??
-    (isPlainList(lines, layout) ? readPlainList(lines) : readCsv(text, layout))
-  );
+  if (isShareText(lines)) {
+    return readShareText(lines);
+  }
+  return isPlainList(lines, layout)
+    ? readPlainList(lines)
+    : readCsv(text, layout);
 }
 
 /** Identifies the format by content, never by file name. Throws `ImportRefusedError`. */

@@ -1,9 +1,10 @@
+import {DATE_PATTERN} from '@/domain/scan/text/commonPatterns';
 import {MAX_NOTES_LENGTH} from '@/models/location';
 
 import {parseDimension} from '../values/parseDimension';
 import {type AxisTexts, splitCoordinates} from '../values/splitCoordinates';
 
-export interface ListLine extends AxisTexts {
+interface ListLine extends AxisTexts {
   name: string;
   dimension: string;
   notes: string;
@@ -45,8 +46,9 @@ export function splitListLine(line: string): ListLine | null {
   const text = line.trim().replace(BULLET_PATTERN, '');
   const match =
     text.length > MAX_LINE_LENGTH ? null : COORDINATES_PATTERN.exec(text);
-  const axes = match && splitCoordinates(match[1] ?? '');
-  if (!axes) {
+  const valuesText = match?.[1] ?? '';
+  const axes = splitCoordinates(valuesText);
+  if (!match || !axes || DATE_PATTERN.test(valuesText)) {
     return null;
   }
   const prefix = text.slice(0, match.index);

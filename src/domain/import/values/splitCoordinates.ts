@@ -1,3 +1,5 @@
+import {DATE_PATTERN} from '@/domain/scan/text/commonPatterns';
+
 import {isNumberText} from './parseNumber';
 
 /** The unvalidated text of each axis. `y` is empty when only X and Z are given. */
@@ -58,7 +60,11 @@ export function splitCoordinates(text: string): AxisTexts | null {
     : splitUnlabelledValues(valuesText);
 }
 
-const DATE_PATTERN = /^\d\d?\/\d\d?\/20\d\d$/;
+/** Labels three unlabelled values that are in the order X Z Y. Returns any other text unchanged. */
+export function labelXzyValues(text: string): string {
+  const axes = /[xyz]/i.test(text) ? null : splitCoordinates(text);
+  return axes?.y ? `X ${axes.x} Z ${axes.y} Y ${axes.z}` : text;
+}
 
 /** Used to guess columns, where a date must not pass for coordinates. */
 export function isCoordinatesText(text: string): boolean {
