@@ -14,7 +14,7 @@ export const COMPASS_DIRECTIONS = [
   {abbreviation: 'NW', name: 'north-west', yawDeg: 135},
 ] as const;
 
-export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
+type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
 
 /** Returns the compass direction nearest to yawDeg. */
 export function getCompassDirection(yawDeg: number): CompassDirection {

@@ -3,7 +3,7 @@ import type {PlayerPose} from '@/models/playerPosition';
 
 import type {Route} from './route';
 
-export type TrackingStatus = 'off' | 'searching' | 'tracking' | 'lost';
+type TrackingStatus = 'off' | 'searching' | 'tracking' | 'lost';
 
 export interface GuidanceStep {
   /** `destination` is the last travel step. */

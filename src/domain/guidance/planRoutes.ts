@@ -25,12 +25,15 @@ export function isRouteAligned(route: Route): boolean {
   );
 }
 
-function isPreferredShortcut(shortcut: Route, directRoute: Route): boolean {
+function hasRequiredSaving(shortcut: Route, directRoute: Route): boolean {
   return (
-    isRouteAligned(shortcut) &&
     shortcut.totalDistance <=
-      directRoute.totalDistance * MAX_SHORTCUT_DISTANCE_RATIO
+    directRoute.totalDistance * MAX_SHORTCUT_DISTANCE_RATIO
   );
+}
+
+function isPreferredShortcut(shortcut: Route, directRoute: Route): boolean {
+  return isRouteAligned(shortcut) && hasRequiredSaving(shortcut, directRoute);
 }
 
 function planShortcut(
@@ -48,7 +51,7 @@ function planOverworldRoutes(request: Required<RouteRequest>): Route[] {
   if (!shortcut) {
     return [directRoute];
   }
-  if (isRouteAligned(shortcut)) {
+  if (isRouteAligned(shortcut) || !hasRequiredSaving(shortcut, directRoute)) {
     return [directRoute, shortcut];
   }
   // A misaligned pair is never preselected, so it must not displace a usable shortcut.

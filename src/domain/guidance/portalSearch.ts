@@ -12,7 +12,7 @@ export const OPPOSITE_SIDES: Record<PortalSide, PortalSide> = {
 };
 
 /** The far end of a pair, with the distance from the player to its near end. */
-export interface PortalExit extends HorizontalPoint {
+interface PortalExit extends HorizontalPoint {
   pair: PortalPair;
   approachDistance: number;
 }
@@ -40,15 +40,21 @@ export function findShortestCrossing(
 ): {pair: PortalPair; distance: number} | null {
   let shortestPair: PortalPair | null = null;
   let shortestDistance = Infinity;
+  const {x, z} = destination;
   for (const exit of exits) {
-    if (exit.approachDistance >= shortestDistance) {
+    const maxLegDistance = shortestDistance - exit.approachDistance;
+    if (maxLegDistance <= 0) {
       break;
     }
-    const distance =
-      exit.approachDistance + calculateDistance(exit, destination);
-    if (distance < shortestDistance && exit.pair !== excludedPair) {
+    // Runs for every two pairs in the worst case, so it compares squares without a function call.
+    const deltaX = x - exit.x;
+    const deltaZ = z - exit.z;
+    const isShorter =
+      deltaX * deltaX + deltaZ * deltaZ < maxLegDistance * maxLegDistance;
+    if (isShorter && exit.pair !== excludedPair) {
       shortestPair = exit.pair;
-      shortestDistance = distance;
+      shortestDistance =
+        exit.approachDistance + calculateDistance(exit, destination);
     }
   }
   return shortestPair && {pair: shortestPair, distance: shortestDistance};

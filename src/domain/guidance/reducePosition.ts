@@ -11,7 +11,7 @@ import {formatArrivalUtterance} from './voice/utterances';
 import {createVoiceContext, type PositionUpdate} from './voice/voiceContext';
 import {INITIAL_VOICE_STATE} from './voice/voiceState';
 
-/** Takes the role of a destination id in the voice state, so that the End notice is spoken once. */
+/** The sentinel for voice.destinationId without a route, so that the End notice is spoken once. */
 const NO_ROUTE_ID = 'no-route';
 
 function applyUpdate(

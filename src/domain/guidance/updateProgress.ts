@@ -99,7 +99,7 @@ function listAlternatives(
   if (leg.stepIndex > 0) {
     return [];
   }
-  // A retained route stands for the newly planned portal routes, which are about as long.
+  // A retained route replaces the newly planned portal routes, which are about as long.
   return routes.some(({id}) => id === route.id)
     ? routes.filter(({id}) => id !== route.id)
     : routes.filter(({id}) => id === DIRECT_ROUTE_ID);

@@ -19,7 +19,7 @@ const SINGLE_STEP_SPEED = 20;
 
 export interface TrackedFacing {
   yawDeg: number | null;
-  /** The time of the last standstill. Earlier movement says nothing about the facing. */
+  /** The time of the last standstill. Earlier movement is excluded from the facing. */
   expiredAt: number;
 }
 

@@ -8,8 +8,13 @@ import {
   isAcceleration,
   MAX_SPEED,
 } from './motionModel';
-import {inferDimension, isLinkedPortalJump} from './portalJump';
 import {
+  inferPortalDimension,
+  isLinkedPortalJump,
+  isRespawnJump,
+} from './portalJump';
+import {
+  calculateSpeed,
   getElapsedSeconds,
   isTrackConfirmed,
   type TimedReading,
@@ -22,6 +27,8 @@ const PORTAL_CONFIRMATION_COUNT = 2;
 const SINGLE_AXIS_CONFIRMATION_COUNT = 10;
 /** An axis that changes by fewer blocks per second can be ordinary movement. */
 const MIN_AXIS_JUMP_SPEED = 40;
+/** Blocks per second. A player can start an elytra flight while tracking is lost. */
+const MAX_FLIGHT_SPEED = 35;
 
 /** A track and the dimension that it is in. */
 interface Hypothesis {
@@ -61,18 +68,36 @@ function continuesTrack(
   return !isPortalJump && !repeatsCandidate;
 }
 
+/** Returns the dimension after a jump, for overlay text that has no dimension line. */
+function inferDimension(
+  {track, dimension, confirmedPoint}: MisreadFilter,
+  reading: TimedReading,
+  portalPairs: PortalPair[],
+): Dimension {
+  if (!confirmedPoint) {
+    return dimension;
+  }
+  const last = isTrackConfirmed(track) ? track.at(-1) : undefined;
+  const isRespawn =
+    last !== undefined &&
+    calculateSpeed(last, reading) > MAX_FLIGHT_SPEED &&
+    !fitReading(track, reading).isReachable &&
+    isRespawnJump(confirmedPoint, reading);
+  return (
+    inferPortalDimension(confirmedPoint, reading, portalPairs) ??
+    (isRespawn ? 'overworld' : confirmedPoint.dimension)
+  );
+}
+
 /** Appends reading to the candidate, or starts a new candidate when they disagree. */
 function extendCandidate(
   filter: MisreadFilter,
   reading: TimedReading,
   portalPairs: PortalPair[],
 ): Hypothesis {
-  const {candidate, confirmedPoint} = filter;
+  const {candidate} = filter;
   const dimension =
-    reading.dimension ??
-    (confirmedPoint
-      ? inferDimension(confirmedPoint, reading, portalPairs)
-      : filter.dimension);
+    reading.dimension ?? inferDimension(filter, reading, portalPairs);
   // A player who moves away from a portal exit stops matching the jump, but stays in its dimension.
   const hasDimensionEvidence =
     reading.dimension !== null || dimension !== filter.dimension;

@@ -25,7 +25,7 @@ const MAX_ACCELERATION_TURN_DEG = 45;
 const VELOCITY_SAMPLE_COUNT = 4;
 const MAX_TRACK_LENGTH = 16;
 
-export interface TrackFit {
+interface TrackFit {
   /** Blocks between the reading and the position predicted at constant velocity. */
   predictionError: number;
   /** Whether the step is short or as predicted, so that any error in it is small. */

@@ -80,3 +80,41 @@ test('does not infer a portal from a stored position near the origin', () => {
   replay.emitReadings({x: 20, z: 10}, 4);
   expect(replay.state.pose?.dimension).toBe('overworld');
 });
+
+test('takes a jump to the End platform as entering the End', () => {
+  const replay = createLiveReplay();
+  replay.emitReadings(ENTRY, 6);
+  replay.emitReadings({x: 100, y: 49, z: 0}, 4);
+  expect(replay.state.pose?.dimension).toBe('end');
+});
+
+test.each([
+  ['a respawn', 'nether', {x: 120, z: 50}, {x: 380, z: 350}, 'overworld'],
+  ['an ender pearl', 'nether', {x: 120, z: 50}, {x: 160, z: 90}, 'nether'],
+  ['the exit portal', 'end', {x: 2, z: 1}, {x: 380, z: 350}, 'overworld'],
+  ['a gateway', 'end', {x: 77, z: 56}, {x: 830, z: 600}, 'end'],
+])(
+  'infers the dimension after %s in the %s',
+  (_cause, dimension, origin, destination, expectedDimension) => {
+    const replay = createLiveReplay({
+      position: buildPlayerPosition({...origin, dimension}),
+    });
+    replay.emitReadings(origin, 6);
+    replay.emitReadings(destination, 4);
+    expect(replay.state.pose).toMatchObject({
+      ...destination,
+      dimension: expectedDimension,
+    });
+  },
+);
+
+test('does not take a flight during lost tracking for a respawn', () => {
+  const origin = {x: 900, z: 900};
+  const replay = createLiveReplay({
+    position: buildPlayerPosition({...origin, dimension: 'end'}),
+  });
+  replay.emitReadings(origin, 6);
+  replay.advanceClock(20_000);
+  replay.emitReadings({x: 1300, z: 1300}, 4);
+  expect(replay.state.pose).toMatchObject({x: 1300, dimension: 'end'});
+});

@@ -1,3 +1,4 @@
+import type {CoordinateReading} from '@/models/coordinateReading';
 import type {HorizontalPoint, WorldPoint} from '@/models/coordinates';
 import type {Dimension} from '@/models/dimension';
 import type {PortalPair} from '@/models/portalLink';
@@ -14,6 +15,14 @@ const MAX_SCALED_OFFSET = 24;
 const MAX_OFFSET_RATIO = 0.3;
 /** Nearer the origin, a player often travels to about the converted coordinates without a portal. */
 const MIN_UNOBSERVED_JUMP_DISTANCE = 500;
+/** Every End portal leads to this platform. */
+const END_PLATFORM = {x: 100, y: 49, z: 0};
+const END_PLATFORM_RADIUS = 4;
+/** End gateways are on a circle around the origin, and teleport within the End. */
+const END_GATEWAY_CIRCLE_RADIUS = 96;
+const MAX_END_GATEWAY_OFFSET = 16;
+/** Beyond the range of an ender pearl. A misread changes only one axis. */
+const MIN_RESPAWN_AXIS_DISTANCE = 64;
 
 function isExplainedJump(
   jumpDistance: number,
@@ -64,17 +73,52 @@ export function isPortalJumpUnambiguous(origin: WorldPoint): boolean {
   );
 }
 
-/** Returns the dimension after a jump, for overlay text that has no dimension line. */
-export function inferDimension(
+function isOnEndPlatform(reading: CoordinateReading): boolean {
+  return (
+    reading.y !== null &&
+    Math.abs(reading.y - END_PLATFORM.y) <= 1 &&
+    calculateDistance(reading, END_PLATFORM) <= END_PLATFORM_RADIUS
+  );
+}
+
+function isNearEndGateway({x, z}: HorizontalPoint): boolean {
+  return (
+    Math.abs(Math.hypot(x, z) - END_GATEWAY_CIRCLE_RADIUS) <=
+    MAX_END_GATEWAY_OFFSET
+  );
+}
+
+/** Whether a teleport is a return to the spawn point, after a death or through the End's exit portal. */
+export function isRespawnJump(
   origin: WorldPoint,
   destination: HorizontalPoint,
+): boolean {
+  const isGatewayJump =
+    origin.dimension === 'end' && [origin, destination].some(isNearEndGateway);
+  const axisDistance = Math.min(
+    Math.abs(destination.x - origin.x),
+    Math.abs(destination.z - origin.z),
+  );
+  return !isGatewayJump && axisDistance >= MIN_RESPAWN_AXIS_DISTANCE;
+}
+
+/** Returns the dimension after a jump that a portal explains, else null. */
+export function inferPortalDimension(
+  origin: WorldPoint,
+  destination: CoordinateReading,
   portalPairs: PortalPair[],
-): Dimension {
+): Dimension | null {
   if (origin.dimension === 'end') {
-    return 'end';
+    return null;
   }
-  const isPortalJump =
+  if (
     isLinkedPortalJump(origin, destination, portalPairs) ||
-    isScaledJump(origin, destination);
-  return isPortalJump ? OPPOSITE_SIDES[origin.dimension] : origin.dimension;
+    isScaledJump(origin, destination)
+  ) {
+    return OPPOSITE_SIDES[origin.dimension];
+  }
+  const isEndPortalJump =
+    isOnEndPlatform(destination) &&
+    calculateDistance(origin, destination) >= MIN_UNOBSERVED_JUMP_DISTANCE;
+  return isEndPortalJump ? 'end' : null;
 }

@@ -17,7 +17,7 @@ function findWindowStart(track: Track, end: Sample): Sample | undefined {
   );
 }
 
-function isWithin(
+function isWithinTolerance(
   tolerance: number,
   speed: number,
   reference: number | null,
@@ -41,12 +41,12 @@ export function updateSteadySpeed(
   const speed = calculateSpeed(first, last);
   const isSteady =
     speed >= MIN_SPEED &&
-    isWithin(STEADY_TOLERANCE, calculateSpeed(first, middle), speed) &&
-    isWithin(STEADY_TOLERANCE, calculateSpeed(middle, last), speed);
-  if (isSteady && !isWithin(UPDATE_TOLERANCE, speed, previousSpeed)) {
+    isWithinTolerance(STEADY_TOLERANCE, calculateSpeed(first, middle), speed) &&
+    isWithinTolerance(STEADY_TOLERANCE, calculateSpeed(middle, last), speed);
+  if (isSteady && !isWithinTolerance(UPDATE_TOLERANCE, speed, previousSpeed)) {
     return speed;
   }
-  return isWithin(UNSTEADY_TOLERANCE, speed, previousSpeed)
+  return isWithinTolerance(UNSTEADY_TOLERANCE, speed, previousSpeed)
     ? previousSpeed
     : null;
 }

@@ -108,3 +108,13 @@ test('says once that the target is in the End', () => {
   replay.emitMovement({frameCount: 40});
   expect(replay.takeUtterances()).toEqual(['Target is in the End']);
 });
+
+test('speaks new directions after a respawn without a facing', () => {
+  const replay = createLiveReplay();
+  replay.emitMovement();
+  replay.takeUtterances();
+  replay.emitReadings({x: -2000, z: 1000}, 8);
+  expect(replay.takeUtterances()).toEqual([
+    'Head east. 2,000 blocks. Take a few steps',
+  ]);
+});

@@ -15,6 +15,7 @@ import {INITIAL_VOICE_STATE, type VoiceState} from './voiceState';
 
 /** A portal is announced again only after the player has been this many blocks from it. */
 const PORTAL_RESET_DISTANCE = 2 * PORTAL_RADIUS;
+const MIN_SPOKEN_DISTANCE_INCREASE = 100;
 
 interface Cue {
   text: string;
@@ -77,9 +78,19 @@ function createCorrectionCue(voice: VoiceState, context: VoiceContext): Cue {
   };
 }
 
+/** True once a missing facing is known, and after a respawn, which leaves no facing to correct. */
+function isInstructionOutdated(
+  voice: VoiceState,
+  {turnDeg, distance}: VoiceContext,
+): boolean {
+  return turnDeg === null
+    ? distance - voice.spokenDistance >= MIN_SPOKEN_DISTANCE_INCREASE
+    : voice.isAwaitingFacing;
+}
+
 /** Returns the most important cue that is due. */
 function selectCue(voice: VoiceState, context: VoiceContext): Cue | null {
-  const {destination, source, isAtPortal, turnDeg} = context;
+  const {destination, source, isAtPortal} = context;
   if (voice.destinationId !== destination.id) {
     return createLegCue(voice, context);
   }
@@ -92,7 +103,7 @@ function selectCue(voice: VoiceState, context: VoiceContext): Cue | null {
   if (voice.isPortalAnnounced) {
     return null;
   }
-  if (isAtPortal || (voice.isAwaitingFacing && turnDeg !== null)) {
+  if (isAtPortal || isInstructionOutdated(voice, context)) {
     return createInstruction(context);
   }
   if (isCorrectionDue(voice, context)) {
