@@ -1,4 +1,4 @@
-import {atom, type Setter} from 'jotai';
+import {atom} from 'jotai';
 
 import {formatCount} from '@/domain/format/numbers';
 import {
@@ -15,30 +15,16 @@ import {type Toast, toastAtom} from './toast';
 const UNDO_FAILURE_MESSAGE =
   'Couldn’t undo that. Free up some storage and try again.';
 
+interface UndoToast extends Toast {
+  /** Oldest first. */
+  deletions: LocationDeletion[];
+}
+
+/** Separate from `toastAtom`, so that another message cannot end the undo period. */
+export const undoToastAtom = atom<UndoToast | null>(null);
+
 const commitDeletionAtom = createChangeAtom(deleteLocation);
 const restoreLocationsAtom = createChangeAtom(restoreLocations);
-
-/** The latest Undo toast and its deletions, oldest first. It expires with the toast. */
-const pendingUndoAtom = atom<{
-  toast: Toast;
-  deletions: LocationDeletion[];
-} | null>(null);
-
-function showUndoToast(
-  set: Setter,
-  message: string,
-  deletions: LocationDeletion[],
-) {
-  function undoDeletions() {
-    if (!set(restoreLocationsAtom, deletions)) {
-      showUndoToast(set, UNDO_FAILURE_MESSAGE, deletions);
-    }
-  }
-
-  const toast = {message, action: {label: 'Undo', onPress: undoDeletions}};
-  set(pendingUndoAtom, {toast, deletions});
-  set(toastAtom, toast);
-}
 
 /** Deletes a location and offers Undo. A deletion made while that toast is visible joins it. */
 export const deleteLocationAtom = atom(
@@ -48,16 +34,29 @@ export const deleteLocationAtom = atom(
     if (deletion === null || !set(commitDeletionAtom, deletion)) {
       return false;
     }
-    const pendingUndo = get(pendingUndoAtom);
-    const deletions =
-      pendingUndo?.toast === get(toastAtom)
-        ? [...pendingUndo.deletions, deletion]
-        : [deletion];
+    const deletions = [...(get(undoToastAtom)?.deletions ?? []), deletion];
     const subject =
       deletions.length === 1
         ? deletion.location.name
         : formatCount(deletions.length, 'location');
-    showUndoToast(set, `Deleted ${subject}`, deletions);
+    set(toastAtom, null);
+    set(undoToastAtom, {message: `Deleted ${subject}`, deletions});
     return true;
   },
 );
+
+/** Restores the deletions of the Undo toast. A failed write restarts the undo period. */
+export const undoDeletionsAtom = atom(null, (get, set): boolean => {
+  const undoToast = get(undoToastAtom);
+  if (undoToast === null) {
+    return false;
+  }
+  if (!set(restoreLocationsAtom, undoToast.deletions)) {
+    set(toastAtom, {message: UNDO_FAILURE_MESSAGE});
+    set(undoToastAtom, {...undoToast});
+    return false;
+  }
+  set(toastAtom, null);
+  set(undoToastAtom, null);
+  return true;
+});

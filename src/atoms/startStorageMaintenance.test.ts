@@ -1,13 +1,13 @@
+import {createShareCopies} from '@/storage/createShareCopies';
 import {listScreenshotFiles} from '@/storage/screenshotFiles';
 import {listSnapshotRevisions, readSnapshot} from '@/storage/snapshots';
 
 import {writeBackupAtom} from './backups';
 import {databaseAtom} from './database';
-import {deleteLocationAtom} from './deleteLocation';
+import {deleteLocationAtom, undoToastAtom} from './deleteLocation';
 import {savePlayerPositionAtom} from './playerPosition';
 import {openStagingAtom} from './screenshotFiles';
 import {updateSettingsAtom} from './settings';
-import {toastAtom} from './toast';
 import {deleteWorldAtom} from './worlds';
 import {buildPlayerPosition, WORLD_ID} from '../../test/builders';
 import {buildFullDatabase} from '../../test/storage/buildFullDatabase';
@@ -117,11 +117,17 @@ describe('cleanup', () => {
   test('keeps an image for as long as Undo is offered', async () => {
     store.set(deleteLocationAtom, SCREENSHOT.locationId);
     await jest.advanceTimersByTimeAsync(60_000);
+
     expect(await listScreenshotFiles(fileSystem)).toEqual([
       SCREENSHOT.filePath,
     ]);
+  });
 
-    store.set(toastAtom, null);
+  test('deletes an image once Undo is no longer offered', async () => {
+    store.set(deleteLocationAtom, SCREENSHOT.locationId);
+    await waitForMaintenance();
+
+    store.set(undoToastAtom, null);
     await waitForMaintenance();
 
     expect(await listScreenshotFiles(fileSystem)).toEqual([]);
@@ -147,5 +153,13 @@ describe('cleanup', () => {
     await launchStore(services);
 
     expect(await fileSystem.hasFile(filePath)).toBe(false);
+  });
+
+  test('deletes the share copies of the previous launch', async () => {
+    const [copyPath] = await createShareCopies(fileSystem, [SCREENSHOT]);
+
+    await launchStore(services);
+
+    expect(await fileSystem.hasFile(copyPath)).toBe(false);
   });
 });

@@ -1,6 +1,7 @@
 import {atom} from 'jotai';
 
 import {deleteBackupFiles} from '@/storage/backup/writeBackupFile';
+import {deleteShareCopies} from '@/storage/createShareCopies';
 import {readManifest} from '@/storage/manifest';
 import {listPreservedImages} from '@/storage/preservedImages';
 import {removeUnreferencedKeys} from '@/storage/removeUnreferencedKeys';
@@ -18,15 +19,15 @@ import {
 
 import type {AppStore} from './createAppStore';
 import {createCollectionAtom, databaseAtom, screenshotsAtom} from './database';
+import {undoToastAtom} from './deleteLocation';
 import {stagedPathsAtom} from './screenshotFiles';
 import {servicesAtom} from './services';
-import {toastAtom} from './toast';
 
 /** Longer than the screen transition that follows a save. */
 export const MAINTENANCE_DELAY_MS = 1000;
 
-/** The action of a toast, such as Undo, can reference deleted images again. */
-const hasToastActionAtom = atom(get => get(toastAtom)?.action !== undefined);
+/** An undo references the images of deleted locations again. */
+const canUndoAtom = atom(get => get(undoToastAtom) !== null);
 
 /** Writes a snapshot, then deletes the images that neither it nor anything else needs. */
 async function runMaintenance(store: AppStore): Promise<void> {
@@ -42,7 +43,7 @@ async function runMaintenance(store: AppStore): Promise<void> {
   const preservedPaths = await listPreservedImages(fileSystem);
   const storedPaths = await listScreenshotFiles(fileSystem);
   // Atoms are read after the last await, to include changes made in the meantime.
-  if (store.get(hasToastActionAtom)) {
+  if (store.get(canUndoAtom)) {
     return;
   }
   const requiredPaths = [
@@ -71,7 +72,7 @@ export function startStorageMaintenance(store: AppStore): () => void {
   }
 
   const unsubscribeFunctions = [
-    store.sub(hasToastActionAtom, scheduleRun),
+    store.sub(canUndoAtom, scheduleRun),
     ...SNAPSHOT_TRIGGER_NAMES.map(name =>
       store.sub(createCollectionAtom(name), scheduleRun),
     ),
@@ -79,6 +80,7 @@ export function startStorageMaintenance(store: AppStore): () => void {
   const {keyValueStore, fileSystem} = store.get(servicesAtom);
   removeUnreferencedKeys(keyValueStore);
   deleteBackupFiles(fileSystem).catch(() => {});
+  deleteShareCopies(fileSystem).catch(() => {});
   scheduleRun();
 
   return () => {

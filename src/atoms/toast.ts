@@ -4,8 +4,7 @@ export const TOAST_DURATION_MS = 5000;
 
 export interface Toast {
   message: string;
-  action?: {label: string; onPress: () => void};
 }
 
-/** The visible toast. Setting another replaces it and restarts the duration. */
+/** The visible message. Setting another replaces it and restarts the duration. */
 export const toastAtom = atom<Toast | null>(null);

@@ -1,10 +1,11 @@
-import {useAtom} from 'jotai';
-import {useEffect} from 'react';
+import {useAtom, useSetAtom, type WritableAtom} from 'jotai';
+import {type PropsWithChildren, useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import styled, {ThemeProvider} from 'styled-components/native';
 
-import {TOAST_DURATION_MS, toastAtom} from '@/atoms/toast';
+import {undoDeletionsAtom, undoToastAtom} from '@/atoms/deleteLocation';
+import {type Toast, TOAST_DURATION_MS, toastAtom} from '@/atoms/toast';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 import {BUTTON_HEIGHT, RADII, SCREEN_PADDING} from '@/theme/metrics';
 import {darkTheme} from '@/theme/themes';
@@ -13,10 +14,29 @@ import {AppText} from './AppText';
 import {Row} from './Stack';
 import {TextButton} from './TextButton';
 
-/** Displays the current toast above the main action of any screen. */
+/** Displays the toasts above the main action of any screen. Undo is lowest, so that it never moves. */
 export function ToastHost() {
-  const [toast, setToast] = useAtom(toastAtom);
+  const undoDeletions = useSetAtom(undoDeletionsAtom);
   const bottom = useBottomPadding() + BUTTON_HEIGHT + 16;
+  return (
+    <ThemeProvider theme={darkTheme}>
+      <Anchor style={{bottom}} pointerEvents="box-none">
+        <TimedToast atom={toastAtom} />
+        <TimedToast atom={undoToastAtom}>
+          <TextButton label="Undo" onPress={undoDeletions} />
+        </TimedToast>
+      </Anchor>
+    </ThemeProvider>
+  );
+}
+
+interface TimedToastProps extends PropsWithChildren {
+  atom: WritableAtom<Toast | null, [null], void>;
+}
+
+/** Displays the toast of `atom`, and clears it after `TOAST_DURATION_MS`. */
+function TimedToast({atom, children}: TimedToastProps) {
+  const [toast, setToast] = useAtom(atom);
 
   useEffect(() => {
     if (toast === null) {
@@ -30,24 +50,14 @@ export function ToastHost() {
   if (toast === null) {
     return null;
   }
-  const {message, action} = toast;
   return (
-    <ThemeProvider theme={darkTheme}>
-      <Anchor style={{bottom}} pointerEvents={action ? 'auto' : 'none'}>
-        <Container role="alert" $gap={12}>
-          <Message variant="secondary">{message}</Message>
-          {action && (
-            <TextButton
-              label={action.label}
-              onPress={() => {
-                setToast(null);
-                action.onPress();
-              }}
-            />
-          )}
-        </Container>
-      </Anchor>
-    </ThemeProvider>
+    <Container
+      role="alert"
+      $gap={12}
+      pointerEvents={children ? 'auto' : 'none'}>
+      <Message variant="secondary">{toast.message}</Message>
+      {children}
+    </Container>
   );
 }
 
@@ -55,6 +65,7 @@ const Anchor = styled(KeyboardStickyView)`
   position: absolute;
   left: ${SCREEN_PADDING}px;
   right: ${SCREEN_PADDING}px;
+  gap: 8px;
 `;
 
 const Container = styled(Row)`

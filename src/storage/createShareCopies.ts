@@ -3,7 +3,14 @@ import type {FileSystem} from '@/services/FileSystem';
 
 import {resolveDocumentPath} from './screenshotFiles';
 
-const SHARE_DIRECTORY = 'shared-screenshots';
+function getShareDirectory(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectory}/shared-screenshots`;
+}
+
+/** Call at launch, not after sharing: a receiver can read the copies after the sheet closes. */
+export function deleteShareCopies(fileSystem: FileSystem): Promise<void> {
+  return fileSystem.deletePath(getShareDirectory(fileSystem));
+}
 
 /**
  * Copies screenshots to the cache directory, the only one that other apps can read,
@@ -13,9 +20,8 @@ export async function createShareCopies(
   fileSystem: FileSystem,
   screenshots: Pick<Screenshot, 'filePath'>[],
 ): Promise<string[]> {
-  const directory = `${fileSystem.cacheDirectory}/${SHARE_DIRECTORY}`;
-  // Copies last until the next share, because a receiver can read them after the sheet closes.
-  await fileSystem.deletePath(directory);
+  await deleteShareCopies(fileSystem);
+  const directory = getShareDirectory(fileSystem);
   const copyPaths: string[] = [];
   for (const {filePath} of screenshots) {
     const sourcePath = resolveDocumentPath(fileSystem, filePath);

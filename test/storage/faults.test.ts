@@ -2,12 +2,15 @@ import {utf8fromString} from '@exodus/bytes/utf8.js';
 import uuid from 'react-native-uuid';
 
 import {databaseAtom} from '@/atoms/database';
-import {deleteLocationAtom} from '@/atoms/deleteLocation';
+import {
+  deleteLocationAtom,
+  undoDeletionsAtom,
+  undoToastAtom,
+} from '@/atoms/deleteLocation';
 import {importLocationsAtom} from '@/atoms/importLocations';
 import {saveLocationAtom, setPortalPartnerAtom} from '@/atoms/locations';
 import {servicesAtom} from '@/atoms/services';
 import {storageStateAtom} from '@/atoms/storageState';
-import {toastAtom} from '@/atoms/toast';
 import {recordArrivalAtom} from '@/atoms/trip';
 import {deleteWorldAtom} from '@/atoms/worlds';
 import {previewImport} from '@/domain/import/previewImport';
@@ -95,12 +98,7 @@ const OPERATIONS = {
       store.set(deleteLocationAtom, PORTAL.id);
       await waitForMaintenance();
     },
-    runOperation(store) {
-      const {action} = store.get(toastAtom);
-      store.set(toastAtom, null);
-      action.onPress();
-      return store.get(toastAtom) === null;
-    },
+    runOperation: store => store.set(undoDeletionsAtom),
   },
   import: {
     runOperation(store) {
@@ -144,7 +142,7 @@ async function runWithFault({prepareStore, runOperation}, fault, faultIndex) {
   );
   store.set(servicesAtom, faultyServices);
   const isSuccessful = await runOperation(store);
-  store.set(toastAtom, null);
+  store.set(undoToastAtom, null);
   await waitForMaintenance();
   return {
     services,
