@@ -6,6 +6,7 @@ import type {Backup} from '@/models/backup';
 import {readBackupFile} from '@/storage/backup/readBackupFile';
 import type {TransferOptions} from '@/storage/backup/transfer';
 import {writeBackupFile} from '@/storage/backup/writeBackupFile';
+import {initializeStore} from '@/storage/commitTransaction';
 
 import {createChangeAtom} from './commitChanges';
 import {databaseAtom} from './database';
@@ -32,7 +33,9 @@ export const openBackupAtom = atom(
     filePath: string,
     options: TransferOptions,
   ): Promise<Backup> => {
-    const {fileSystem} = get(servicesAtom);
+    const {keyValueStore, fileSystem} = get(servicesAtom);
+    // The next launch would report staged images beside an empty store as lost data.
+    initializeStore(keyValueStore);
     const staging = set(openStagingAtom);
     try {
       const backup = await readBackupFile(

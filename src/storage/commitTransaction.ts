@@ -2,6 +2,7 @@ import {
   COLLECTION_NAMES,
   type Database,
   type DatabaseChanges,
+  EMPTY_DATABASE,
 } from '@/models/database';
 import type {KeyValueStore} from '@/services/KeyValueStore';
 
@@ -50,6 +51,13 @@ export function commitTransaction(
   changes: DatabaseChanges,
 ): void {
   writeNextRevision(store, readManifest(store), changes);
+}
+
+/** Commits an empty database unless the store has a transaction. Throws when the write fails. */
+export function initializeStore(store: KeyValueStore): void {
+  if (readManifest(store).revision === 0) {
+    commitTransaction(store, EMPTY_DATABASE);
+  }
 }
 
 /** Replaces a store, readable or not, in one transaction whose revision exceeds `baseRevision`. */

@@ -1,3 +1,4 @@
+import {openBackupAtom} from '@/atoms/backups';
 import {databaseAtom} from '@/atoms/database';
 import {updateSettingsAtom} from '@/atoms/settings';
 import {resetStoreAtom, storageStateAtom} from '@/atoms/storageState';
@@ -7,10 +8,14 @@ import {listSnapshotRevisions} from '@/storage/snapshots';
 
 import {buildFullDatabase} from './buildFullDatabase';
 import {
+  createBackupText,
   createDevice,
+  createTransferOptions,
   discardStore,
+  DOCUMENT_PATH,
   getStoredValues,
   launchStore,
+  offerDocument,
   waitForMaintenance,
 } from './device';
 import {createFakeServices} from '../fakes/createFakeServices';
@@ -49,6 +54,16 @@ test('a fresh install is ready without writing anything', async () => {
 
   expect((await relaunchStore()).status).toBe('ready');
   expect(getStoredValues(services)).toEqual({});
+});
+
+test('a fresh install is ready after the app closed during its first restore', async () => {
+  const backupText = await createBackupText(services);
+  services = createFakeServices();
+  await offerDocument(services, backupText);
+  const {store} = await relaunchStore();
+  await store.set(openBackupAtom, DOCUMENT_PATH, createTransferOptions());
+
+  expect((await relaunchStore()).status).toBe('ready');
 });
 
 test.each([
