@@ -6,7 +6,7 @@ import type {Database} from '@/models/database';
 import type {RgbaImage} from '@/models/rgbaImage';
 import type {PickedImage} from '@/models/screenshot';
 
-import {buildDatabase, buildWorld} from './builders';
+import {buildDatabase} from './builders';
 import {encodePng} from './encodePng';
 import {
   createFakeServices,
@@ -14,9 +14,9 @@ import {
 } from './fakes/createFakeServices';
 import {renderApp} from './renderApp';
 import {captureText, pressButton} from './userActions';
+import {writePickedImage} from './writePickedImage';
 
 const CAPTURE_INTERVAL_MS = 200;
-let pickedImageCount = 0;
 
 /** Launches the app with one world, and picks `source` in its add menu. */
 export async function openCaptureScreen(
@@ -24,10 +24,7 @@ export async function openCaptureScreen(
   services = createFakeServices(),
   collections: Partial<Database> = {},
 ) {
-  await renderApp(
-    buildDatabase({worlds: [buildWorld()], ...collections}),
-    services,
-  );
+  await renderApp(buildDatabase(collections), services);
   await pressButton('Survival');
   await pressButton('Add');
   await pressButton(source);
@@ -48,18 +45,10 @@ export async function queuePickedImage(
   overrides: Partial<PickedImage> = {},
 ) {
   const bytes = encodePng(globalThis.CanvasKit, pixels);
-  pickedImageCount += 1;
-  const image: PickedImage = {
-    filePath: `/cache/picked-${pickedImageCount}.png`,
-    mimeType: 'image/png',
-    width: pixels.width,
-    height: pixels.height,
-    byteCount: bytes.length,
-    ...overrides,
-  };
-  await services.fileSystem.writeBase64(
-    image.filePath,
+  const image = await writePickedImage(
+    services,
     toBase64(Uint8Array.from(bytes)),
+    {width: pixels.width, height: pixels.height, ...overrides},
   );
   services.imagePicker.pickImages.mockResolvedValueOnce({
     status: 'picked',

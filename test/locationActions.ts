@@ -1,7 +1,7 @@
 import type {Database} from '@/models/database';
 import type {PickedImage} from '@/models/screenshot';
 
-import {buildDatabase, createSequentialId} from './builders';
+import {buildDatabase} from './builders';
 import {
   createFakeServices,
   type FakeServices,
@@ -9,6 +9,7 @@ import {
 import {PORTAL_WORLD} from './portalWorld';
 import {renderApp} from './renderApp';
 import {enterText, pressButton} from './userActions';
+import {writePickedImage} from './writePickedImage';
 
 /** The contents of every image file that these actions write. */
 export const IMAGE_BASE64 = 'aW1hZ2U=';
@@ -55,20 +56,14 @@ export async function fillForm(overrides: Record<string, string> = {}) {
 
 /** Writes image files and makes the image picker return them. */
 export async function preparePickedImages(
-  {fileSystem, imagePicker}: FakeServices,
+  services: FakeServices,
   imageCount: number,
   overrides: Partial<PickedImage> = {},
 ) {
-  const images = Array.from({length: imageCount}, (): PickedImage => ({
-    filePath: `/cache/${createSequentialId()}.png`,
-    mimeType: 'image/png',
-    width: 640,
-    height: 360,
-    byteCount: 5,
-    ...overrides,
-  }));
-  for (const {filePath} of images) {
-    await fileSystem.writeBase64(filePath, IMAGE_BASE64);
-  }
-  imagePicker.pickImages.mockResolvedValue({status: 'picked', images});
+  const images = await Promise.all(
+    Array.from({length: imageCount}, () =>
+      writePickedImage(services, IMAGE_BASE64, overrides),
+    ),
+  );
+  services.imagePicker.pickImages.mockResolvedValue({status: 'picked', images});
 }
