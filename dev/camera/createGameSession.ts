@@ -1,3 +1,4 @@
+import {findPlayerPosition} from '@/domain/worlds/findPlayerPosition';
 import type {Dimension} from '@/models/dimension';
 import type {PlayerPose} from '@/models/playerPosition';
 import type {Edition} from '@/models/world';
@@ -40,9 +41,7 @@ export function createGameSession(keyValueStore: KeyValueStore) {
           (first.lastUsedAt ?? '').localeCompare(second.lastUsedAt ?? ''),
         )
         .at(-1);
-      const position = playerPositions.find(
-        ({worldId}) => worldId === world?.id,
-      );
+      const position = world && findPlayerPosition(playerPositions, world.id);
       worldEdition = world?.edition ?? 'java';
       if (position && !hasCustomPose) {
         previewGame = createPreviewGame(position, getDatabase);

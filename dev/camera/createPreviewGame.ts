@@ -1,8 +1,8 @@
-import {createTrip} from '@/domain/guidance/createTrip';
+import {createStoredTrip} from '@/domain/guidance/createStoredTrip';
 import {getGuidance} from '@/domain/guidance/getGuidance';
 import {reduceTrip} from '@/domain/guidance/reduceTrip';
 import type {TripState} from '@/domain/guidance/trip';
-import {getPortalPairs} from '@/domain/locations/getPortalPairs';
+import {findLocation} from '@/domain/locations/getLocationDetails';
 import type {Database} from '@/models/database';
 import type {PlayerPose} from '@/models/playerPosition';
 import {MIN_ARRIVAL_RADIUS} from '@/models/settings';
@@ -21,21 +21,13 @@ import {
 
 /** Creates a copy of the app's active trip, so that following it does not depend on the app's tracking. */
 function copyActiveTrip(database: Database): TripState | null {
-  const {activeTrip, locations, worlds} = database;
-  const target = locations.find(({id}) => id === activeTrip?.targetLocationId);
-  const world = worlds.find(({id}) => id === target?.worldId);
-  if (!activeTrip || !target || !world) {
-    return null;
-  }
-  return createTrip({
-    ...activeTrip,
-    target,
-    portalPairs: getPortalPairs(database, world.id),
-    edition: world.edition,
-    arrivalRadius: MIN_ARRIVAL_RADIUS,
-    position: null,
-    timestamp: 0,
-  });
+  const {activeTrip, locations, settings} = database;
+  const target = findLocation(locations, activeTrip?.targetLocationId);
+  const overrides = {
+    playerPositions: [],
+    settings: {...settings, arrivalRadius: MIN_ARRIVAL_RADIUS},
+  };
+  return target && createStoredTrip({...database, ...overrides}, target, 0);
 }
 
 /** Creates a simulated game that starts at `pose`. */

@@ -1,6 +1,7 @@
 import type {Database} from '@/models/database';
 import type {Services} from '@/services/Services';
 import {commitTransaction} from '@/storage/commitTransaction';
+import {resolveDocumentPath} from '@/storage/screenshotFiles';
 
 import {buildSampleDatabase} from './buildSampleDatabase';
 import {drawSampleScreenshot} from './drawSampleScreenshot';
@@ -25,7 +26,7 @@ export async function seedStorage(
   }
   for (const [index, {filePath}] of database.screenshots.entries()) {
     await fileSystem.writeBase64(
-      `${fileSystem.documentDirectory}/${filePath}`,
+      resolveDocumentPath(fileSystem, filePath),
       drawSampleScreenshot(index),
     );
   }

@@ -5,15 +5,12 @@ import type {Services} from '@/services/Services';
 import {queryParameters} from '../queryParameters';
 import {chooseFiles, copyToCache, downloadFile} from './browserFiles';
 
+/** Rejects when the file cannot be decoded. */
 async function importImage(
   fileSystem: FileSystem,
   file: File,
 ): Promise<PickedImage> {
-  // Like the phone's picker, an undecodable file is delivered with a size of 0 × 0.
-  const {width, height} = await createImageBitmap(file).catch(() => ({
-    width: 0,
-    height: 0,
-  }));
+  const {width, height} = await createImageBitmap(file);
   return {
     filePath: await copyToCache(fileSystem, file),
     mimeType: file.type === 'image/png' ? 'image/png' : 'image/jpeg',
@@ -41,7 +38,10 @@ export function createPreviewPickers(
           files
             .slice(0, selectionLimit)
             .map(file => importImage(fileSystem, file)),
-        );
+        ).catch(() => null);
+        if (images === null) {
+          return {status: 'failed'};
+        }
         return images.length > 0
           ? {status: 'picked', images}
           : {status: 'cancelled'};

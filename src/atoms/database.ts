@@ -17,5 +17,4 @@ export const screenshotsAtom = createCollectionAtom('screenshots');
 export const portalLinksAtom = createCollectionAtom('portalLinks');
 export const playerPositionsAtom = createCollectionAtom('playerPositions');
 export const settingsAtom = createCollectionAtom('settings');
-export const activeTripAtom = createCollectionAtom('activeTrip');
 export const lastBackupAtAtom = createCollectionAtom('lastBackupAt');

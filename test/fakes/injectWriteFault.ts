@@ -1,7 +1,7 @@
 import type {FakeServices} from './createFakeServices';
 
 /** After `fullDisk`, only deleting and renaming succeed. After `crash`, no write does. */
-export type WriteFault = 'fullDisk' | 'crash';
+type WriteFault = 'fullDisk' | 'crash';
 
 function getFirstHalf(base64: string): string {
   return base64.slice(0, Math.floor(base64.length / 8) * 4);

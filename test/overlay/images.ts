@@ -4,7 +4,7 @@ import {createRandom} from '../createRandom';
 
 export type Color = [red: number, green: number, blue: number];
 
-export interface Rectangle {
+interface Rectangle {
   left: number;
   top: number;
   width: number;

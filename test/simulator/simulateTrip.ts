@@ -29,7 +29,7 @@ const TIMEOUT_ALLOWANCE_MS = 90_000;
 /** Frames continue this long after an arrival, to detect a second one. */
 const POST_ARRIVAL_MS = 5000;
 
-export type Steering = 'screen' | 'voice';
+type Steering = 'screen' | 'voice';
 
 /** The distances and the duration end at the first arrival. */
 export interface TripResult {

@@ -70,11 +70,18 @@ describe.each(['merge', 'addWorld'])('%s', mode => {
     });
   });
 
-  test('keeps world names and tag labels unique', () => {
+  test('keeps world names unique', () => {
     checkDatabasePairs((device, source) => {
-      const {worlds, tags} = applyRestore(device, source, mode);
+      const {worlds} = applyRestore(device, source, mode);
 
       expectUnique(worlds.map(({name}) => name.toLowerCase()));
+    });
+  });
+
+  test('keeps tag labels unique', () => {
+    checkDatabasePairs((device, source) => {
+      const {tags} = applyRestore(device, source, mode);
+
       expectUnique(
         tags.map(({worldId, label}) => worldId + label.toLowerCase()),
       );

@@ -31,9 +31,12 @@ test.each([
   expect(buildBackup(DATABASE, EMPTY_WORLD.id, TIMESTAMP)[name]).toEqual([]);
 });
 
-test('only a full backup has the settings', () => {
+test('a full backup has the settings', () => {
   expect(buildBackup(DATABASE, null, TIMESTAMP).settings).toEqual(
     DATABASE.settings,
   );
+});
+
+test('a world backup has no settings', () => {
   expect(buildBackup(DATABASE, WORLD_ID, TIMESTAMP).settings).toBeUndefined();
 });

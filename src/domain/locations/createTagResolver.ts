@@ -1,6 +1,6 @@
 import type {Tag} from '@/models/tag';
 
-export interface TagResolver {
+interface TagResolver {
   /** Returns the distinct tag ids of `labels`, creating the tags that the world lacks. Labels must be valid. */
   resolveTagIds(labels: string[]): string[];
   /** Returns the initial tags plus the created ones; the same array when none was created. */

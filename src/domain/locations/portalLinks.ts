@@ -36,7 +36,7 @@ export function indexPartnerIds(links: PortalLink[]): Map<string, string> {
   return partnerIds;
 }
 
-function getEndIds(link: PortalLink): string[] {
+export function getPortalIds(link: PortalLink): string[] {
   return [link.overworldLocationId, link.netherLocationId];
 }
 
@@ -48,10 +48,10 @@ function replaceLinks(
   updatedAt: string,
 ): Database {
   const removedLinks = database.portalLinks.filter(link =>
-    getEndIds(link).some(id => portalIds.includes(id)),
+    getPortalIds(link).some(id => portalIds.includes(id)),
   );
   const updatedIds = new Set(
-    [...removedLinks, ...addedLinks].flatMap(getEndIds),
+    [...removedLinks, ...addedLinks].flatMap(getPortalIds),
   );
   if (updatedIds.size === 0) {
     return database;
@@ -90,5 +90,5 @@ export function linkPortals(
     overworldLocationId: overworld.id,
     netherLocationId: nether.id,
   };
-  return replaceLinks(database, getEndIds(link), [link], timestamp);
+  return replaceLinks(database, getPortalIds(link), [link], timestamp);
 }

@@ -1,32 +1,14 @@
 import {EMPTY_DATABASE} from '@/models/database';
 
 import {deleteWorld} from './deleteWorld';
-import {
-  buildDatabase,
-  buildPlayerPosition,
-  buildPortalLink,
-  buildPortalPair,
-  buildScreenshot,
-  buildTag,
-  createSequentialId,
-  WORLD_ID,
-} from '../../../test/builders';
+import {createSequentialId, WORLD_ID} from '../../../test/builders';
+import {buildFullDatabase} from '../../../test/storage/buildFullDatabase';
 
-const pair = buildPortalPair();
-const tag = buildTag();
-const database = buildDatabase({
-  locations: [pair.overworld, pair.nether],
-  tags: [tag],
-  locationTags: [{locationId: pair.overworld.id, tagId: tag.id}],
-  screenshots: [buildScreenshot(pair.nether.id)],
-  portalLinks: [buildPortalLink(pair)],
-  playerPositions: [buildPlayerPosition()],
-  activeTrip: {
-    targetLocationId: pair.nether.id,
-    travelMode: 'walk',
-    selectedRouteId: null,
-  },
-});
+const records = buildFullDatabase();
+const database = {
+  ...records,
+  activeTrip: {targetLocationId: records.locations[0].id},
+};
 
 test('leaves no record of the deleted world', () => {
   expect({...database, ...deleteWorld(database, WORLD_ID)}).toEqual(

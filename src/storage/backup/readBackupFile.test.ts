@@ -122,7 +122,7 @@ test('writes an image to its file before it reads the next', async () => {
   );
 });
 
-test.each([
+describe.each([
   ['an empty file', 'foreignFile', ''],
   ['a CSV file', 'foreignFile', 'name,x,z\nHome,1,2'],
   ['a JSON array', 'foreignFile', '[{"name":"Home"}]'],
@@ -151,9 +151,16 @@ test.each([
   ],
   ['a null screenshot', 'invalidValue', formatDocument({screenshots: [null]})],
   ['a missing tag', 'invalidReference', formatDocument({tags: []})],
-])('refuses %s as %s and leaves no image', async (_description, kind, text) => {
-  await expect(readBackup(text)).rejects.toMatchObject({failure: {kind}});
-  expect(await listScreenshotFiles(services.fileSystem)).toEqual([]);
+])('%s', (_description, kind, text) => {
+  test(`is refused as ${kind}`, async () => {
+    await expect(readBackup(text)).rejects.toMatchObject({failure: {kind}});
+  });
+
+  test('leaves no image', async () => {
+    await expect(readBackup(text)).rejects.toThrow();
+
+    expect(await listScreenshotFiles(services.fileSystem)).toEqual([]);
+  });
 });
 
 test('refuses a newer version within the first chunk', async () => {

@@ -14,7 +14,7 @@ import {
 import type {ScreenshotStaging} from '../screenshotFiles';
 
 /** A larger chunk needs fewer native calls, but sends more of each image through the tokenizer. */
-export const READ_CHUNK_BYTE_COUNT = 128 * 1024;
+const READ_CHUNK_BYTE_COUNT = 128 * 1024;
 
 /** `filePaths` has the staged file of each valid element of `screenshots`, by index. */
 function attachImageFiles(

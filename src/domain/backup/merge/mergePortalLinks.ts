@@ -1,13 +1,10 @@
+import {getPortalIds} from '@/domain/locations/portalLinks';
 import type {Location} from '@/models/location';
 import type {PortalLink} from '@/models/portalLink';
 
 import {indexById} from '../indexById';
 import {isValidPortalLink} from '../isValidPortalLink';
 import type {MergeContext} from './MergeContext';
-
-function getPortalIds(link: PortalLink): string[] {
-  return [link.overworldLocationId, link.netherLocationId];
-}
 
 /**
  * A link remains when its side won at least one of its portals, and both are
