@@ -6,6 +6,7 @@ import {EmptyState} from '@/components/EmptyState';
 import {IconCircle} from '@/components/IconCircle';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
+import {findLocation} from '@/domain/locations/getLocationDetails';
 import {getPortalPairs} from '@/domain/locations/getPortalPairs';
 import {useFocusedAtomValue} from '@/hooks/useFocusedAtomValue';
 import type {Location} from '@/models/location';
@@ -24,7 +25,7 @@ export function NavigateScreen({route}: ScreenProps<'Navigate'>) {
   const locations = useFocusedAtomValue(locationsAtom);
   const portalLinks = useFocusedAtomValue(portalLinksAtom);
   const {lowPower} = useAtomValue(settingsAtom);
-  const target = locations.find(({id}) => id === route.params.locationId);
+  const target = findLocation(locations, route.params.locationId);
 
   if (!target) {
     return (

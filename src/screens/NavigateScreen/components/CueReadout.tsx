@@ -61,8 +61,7 @@ export function CueReadout({guidance, isCompact}: CueReadoutProps) {
               isCompact ? getCompactDistanceVariant(distanceText) : 'distance'
             }
             isTabular
-            numberOfLines={1}
-            adjustsFontSizeToFit>
+            allowFontScaling={false}>
             {distanceText}
           </AppText>
           <AppText color="secondaryText">

@@ -38,8 +38,7 @@ function NudgeKey({label, accessibilityLabel, icon, onPress}: NudgeKeyProps) {
       <AppText
         variant={icon ? 'caption' : 'body'}
         weight="semiBold"
-        numberOfLines={1}
-        adjustsFontSizeToFit>
+        align="center">
         {label}
       </AppText>
     </Key>

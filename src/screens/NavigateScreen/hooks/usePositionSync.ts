@@ -6,6 +6,7 @@ import {AppState} from 'react-native';
 import {playerPositionsAtom} from '@/atoms/database';
 import {savePlayerPositionAtom} from '@/atoms/playerPosition';
 import type {TripState} from '@/domain/guidance/trip';
+import {findPlayerPosition} from '@/domain/worlds/findPlayerPosition';
 import type {PlayerPosition} from '@/models/playerPosition';
 
 import {useFocusedInterval} from './useFocusedInterval';
@@ -65,9 +66,10 @@ export function usePositionSync(
   useEffect(
     () =>
       store.sub(playerPositionsAtom, () => {
-        const stored = store
-          .get(playerPositionsAtom)
-          .find(position => position.worldId === worldId);
+        const stored = findPlayerPosition(
+          store.get(playerPositionsAtom),
+          worldId,
+        );
         if (stored && stored !== tripPositionRef.current) {
           const {x, y, z, dimension, facingDeg} = stored;
           dispatchAction({

@@ -74,7 +74,7 @@ export function LiveTracking({
 
   return (
     <Overlay
-      aria-modal={isAiming}
+      accessibilityViewIsModal={isAiming}
       pointerEvents={isAiming ? 'auto' : 'none'}
       style={StyleSheet.absoluteFill}
       onLayout={handleLayout}
