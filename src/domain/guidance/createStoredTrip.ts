@@ -1,4 +1,5 @@
 import {getPortalPairs} from '@/domain/locations/getPortalPairs';
+import {findPlayerPosition} from '@/domain/worlds/findPlayerPosition';
 import type {Database} from '@/models/database';
 import type {Location} from '@/models/location';
 
@@ -22,9 +23,7 @@ export function createStoredTrip(
     arrivalRadius: settings.arrivalRadius,
     travelMode: resumedTrip?.travelMode ?? settings.travelMode,
     selectedRouteId: resumedTrip?.selectedRouteId ?? null,
-    position:
-      playerPositions.find(position => position.worldId === target.worldId) ??
-      null,
+    position: findPlayerPosition(playerPositions, target.worldId),
     timestamp,
   });
 }
