@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {enterPosition, openGuide} from '../../../test/guideActions';
 import {getStoredDatabase} from '../../../test/renderApp';
-import {pressButton, pressControl} from '../../../test/userActions';
+import {enterText, pressButton, pressControl} from '../../../test/userActions';
 
 let services;
 
@@ -31,6 +31,28 @@ test.each([
   await pressButton('Set position');
 
   expect(getStoredPosition().facingDeg).toBe(expectedDeg);
+});
+
+test('keeps the typed numbers after it is dismissed', async () => {
+  await pressButton('Edit position');
+  await enterText('X', '500');
+
+  await pressButton('Dismiss');
+  await pressButton('Edit position');
+
+  expect(screen.getByLabelText('X')).toHaveDisplayValue('500');
+});
+
+test('opens with a position that was stored after it was dismissed', async () => {
+  await pressButton('Edit position');
+  await enterText('X', '500');
+  await pressButton('Dismiss');
+
+  await pressButton('Nudge');
+  await pressButton('X up 10');
+  await pressButton('Edit position');
+
+  expect(screen.getByLabelText('X')).toHaveDisplayValue('22');
 });
 
 test('the ± key changes the sign', async () => {

@@ -1,13 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useSetAtom, useStore} from 'jotai';
-import {useLayoutEffect} from 'react';
+import {useSetAtom} from 'jotai';
 import {useController, useForm} from 'react-hook-form';
 
-import {playerPositionsAtom} from '@/atoms/database';
 import {savePlayerPositionAtom} from '@/atoms/playerPosition';
 import {Button} from '@/components/Button';
 import {CoordinateFields} from '@/components/CoordinateFields';
 import {DimensionControl} from '@/components/DimensionControl';
+import {usePlayerPosition} from '@/hooks/usePlayerPosition';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 import {BottomSheet, type SheetVisibilityProps} from '../BottomSheet';
@@ -19,7 +18,7 @@ interface PositionEditorSheetProps extends SheetVisibilityProps {
   onSaved?: () => void;
 }
 
-/** Edits and stores the player's position in one world. */
+/** Edits and stores the player's position in one world. Dismissing it keeps what was typed. */
 export function PositionEditorSheet({
   worldId,
   isVisible,
@@ -27,24 +26,15 @@ export function PositionEditorSheet({
   onSaved,
 }: PositionEditorSheetProps) {
   const navigation = useAppNavigation();
-  const store = useStore();
+  const position = usePlayerPosition(worldId);
   const savePlayerPosition = useSetAtom(savePlayerPositionAtom);
   const {control, formState, handleSubmit, reset} = useForm({
     resolver: zodResolver(positionFormSchema),
-    defaultValues: createFormValues(null),
+    values: createFormValues(position),
   });
   const coordinates = useController({control, name: 'coordinates'}).field;
   const dimension = useController({control, name: 'dimension'}).field;
   const facing = useController({control, name: 'facing'}).field;
-
-  useLayoutEffect(() => {
-    if (isVisible) {
-      const storedPosition = store
-        .get(playerPositionsAtom)
-        .find(position => position.worldId === worldId);
-      reset(createFormValues(storedPosition ?? null));
-    }
-  }, [isVisible, reset, store, worldId]);
 
   const submitForm = handleSubmit(values => {
     const isSaved = savePlayerPosition({

@@ -32,7 +32,9 @@ export function LocationFormScreen({
     route.params,
   );
   const screenshotUris = useScreenshotUris(form);
-  const discardGuard = useDiscardGuard(form.formState.isDirty);
+  const discardGuard = useDiscardGuard(
+    form.formState.isDirty || route.params.prefill?.image !== undefined,
+  );
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [visiblePicker, setVisiblePicker] = useState<PickerName | null>(null);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
