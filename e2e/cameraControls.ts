@@ -1,7 +1,5 @@
 import type {Page} from '@playwright/test';
 
-import type {PlayerPose} from '@/models/playerPosition';
-
 import type {CameraSettings} from '../dev/camera/cameraSettings';
 
 /** Changes the preview's camera controls until the next page load. */
@@ -14,10 +12,4 @@ export async function updateCamera(
     value => window.previewCamera.updateSettings(value),
     changes,
   );
-}
-
-/** Moves the player of the simulated game. */
-export async function teleportPlayer(page: Page, pose: PlayerPose) {
-  await page.waitForFunction(() => window.previewCamera);
-  await page.evaluate(value => window.previewCamera.setPose(value), pose);
 }

@@ -34,7 +34,7 @@ test('nothing to back up and bad files', async ({page}) => {
   await captureState(page, 'Nothing to back up yet', 'backups-empty');
   for (const [name, text] of Object.entries(textsByName)) {
     await pickBackup(page, {name, buffer: Buffer.from(text)});
-    await captureState(page, 'Pick a file', `backups-file-${name}`);
+    await captureState(page, 'Choose another file', `backups-file-${name}`);
     await pressButtons(page, 'Cancel');
   }
 });

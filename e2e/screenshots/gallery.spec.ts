@@ -48,8 +48,8 @@ test('nothing found', async ({page}) => {
 test('unusable images', async ({page}) => {
   await openAddMenu(page);
   await pickFile(page, 'From gallery', new Uint8Array(16));
-  await captureState(page, 'Can’t open this image', 'gallery-unreadable');
-  await pickImage(page, 'Pick an image', {
+  await captureState(page, 'Couldn’t open this image', 'gallery-unreadable');
+  await pickImage(page, 'Choose an image', {
     data: new Uint8Array(8100 * 8100 * 4),
     width: 8100,
     height: 8100,

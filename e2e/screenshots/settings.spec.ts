@@ -17,7 +17,7 @@ test('settings, help and about', async ({page}) => {
   await captureScreen(page, 'settings-bedrock');
   await getVisibleText(page, /not an official/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-about');
-  await pressButtons(page, /^Open-source licences/);
+  await pressButtons(page, /^Open-source licenses/);
   await captureState(page, /^Wayblock is made with/, 'settings-licenses');
   await pressButtons(page, /^pretendard/);
   await captureState(page, /SIL OPEN FONT LICENSE/, 'settings-license-text');

@@ -23,9 +23,9 @@ export function CoordinateTiles({x, y, z}: CoordinateTilesProps) {
           <AppText variant="caption" color="secondaryText">
             {axisLabel}
           </AppText>
-          <AppText variant="title" isTabular>
+          <Value variant="title" isTabular>
             {value === null ? '?' : formatCoordinate(value)}
-          </AppText>
+          </Value>
         </Tile>
       ))}
     </Row>
@@ -34,8 +34,12 @@ export function CoordinateTiles({x, y, z}: CoordinateTilesProps) {
 
 const Tile = styled.View`
   flex-grow: 1;
-  min-width: 28%;
-  padding: 8px 12px;
+  padding: 8px 8px 8px 12px;
   border-radius: ${RADII.field}px;
   background-color: ${({theme}) => theme.colors.fill};
+`;
+
+/** The width of four characters, so that the tiles of shorter values are equally wide. */
+const Value = styled(AppText)`
+  min-width: 54px;
 `;

@@ -6,13 +6,12 @@ import {AppText} from './AppText';
 import {Column} from './Stack';
 
 interface EmptyStateProps extends PropsWithChildren {
-  /** An `IsometricScene`, or an `IconCircle` of size 72. */
   artwork: ReactNode;
   title: string;
   message: string;
 }
 
-/** A centered explanation that fills its parent. Children are the actions. */
+/** A centered explanation that fills its parent. Children follow the message. */
 export function EmptyState({
   artwork,
   title,

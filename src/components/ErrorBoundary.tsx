@@ -2,9 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Component, type PropsWithChildren} from 'react';
 
 import {Button} from './Button';
-import {EmptyState} from './EmptyState';
-import {IconCircle} from './IconCircle';
 import {ScreenBackground} from './ScreenLayout';
+import {StatusView} from './StatusView';
 
 /** Replaces its children after a render error, and remounts them on request. */
 export class ErrorBoundary extends Component<
@@ -23,15 +22,18 @@ export class ErrorBoundary extends Component<
     }
     return (
       <ScreenBackground>
-        <EmptyState
-          artwork={<IconCircle icon={TriangleAlert} tone="error" size={72} />}
+        <StatusView
+          icon={TriangleAlert}
+          tone="error"
           title="Something went wrong"
-          message="This screen stopped working. Everything you saved is still here.">
-          <Button
-            label="Back to Worlds"
-            onPress={() => this.setState({hasError: false})}
-          />
-        </EmptyState>
+          message="This screen stopped working. Everything you saved is still here."
+          footer={
+            <Button
+              label="Back to Worlds"
+              onPress={() => this.setState({hasError: false})}
+            />
+          }
+        />
       </ScreenBackground>
     );
   }

@@ -4,7 +4,7 @@ import {formatCount, formatInteger} from '@/domain/format/numbers';
 import {SCREEN_PADDING} from '@/theme/metrics';
 
 import {AppText} from './AppText';
-import {Row} from './Stack';
+import {JustifiedRow} from './Stack';
 import {TextButton} from './TextButton';
 
 interface FilterSummaryProps {
@@ -19,7 +19,7 @@ export function FilterSummary({
   onClear,
 }: FilterSummaryProps) {
   return (
-    <Container $gap={8}>
+    <Container>
       <AppText aria-live="polite" variant="secondary" color="secondaryText">
         {formatInteger(matchCount)} of {formatCount(totalCount, 'location')}
       </AppText>
@@ -32,7 +32,6 @@ export function FilterSummary({
   );
 }
 
-const Container = styled(Row)`
+const Container = styled(JustifiedRow)`
   padding: 0 ${SCREEN_PADDING + 4}px;
-  justify-content: space-between;
 `;

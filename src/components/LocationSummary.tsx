@@ -6,7 +6,7 @@ import type {LocationFields} from '@/models/location';
 import {AppText} from './AppText';
 import {CategoryIcon} from './CategoryIcon';
 import {DimensionBadge} from './DimensionBadge';
-import {Column, Row} from './Stack';
+import {Column, JustifiedRow, Row} from './Stack';
 
 interface LocationSummaryProps {
   location: Omit<LocationFields, 'biome' | 'notes'>;
@@ -21,15 +21,15 @@ export function LocationSummary({location, caption}: LocationSummaryProps) {
     <Container $gap={12}>
       <CategoryIcon category={category} />
       <Column $fill $gap={1}>
-        <Line>
+        <JustifiedRow>
           <Column $fill>
             <AppText weight="semiBold" numberOfLines={2}>
               {name}
             </AppText>
           </Column>
           <DimensionBadge dimension={dimension} />
-        </Line>
-        <Line $wrap>
+        </JustifiedRow>
+        <JustifiedRow $wrap>
           <AppText variant="caption" color="secondaryText" isTabular>
             {formatSpacedCoordinates(location)}
           </AppText>
@@ -38,7 +38,7 @@ export function LocationSummary({location, caption}: LocationSummaryProps) {
               {caption}
             </AppText>
           )}
-        </Line>
+        </JustifiedRow>
       </Column>
     </Container>
   );
@@ -46,9 +46,4 @@ export function LocationSummary({location, caption}: LocationSummaryProps) {
 
 const Container = styled(Row)`
   padding: 12px 0;
-`;
-
-const Line = styled(Row)`
-  column-gap: 8px;
-  justify-content: space-between;
 `;

@@ -1,14 +1,11 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Check from 'lucide-react-native/icons/check';
 import type {ReactNode} from 'react';
+import styled from 'styled-components/native';
 
 import {Icon} from './Icon';
 import {ListRow} from './ListRow';
 
-const SELECTED_ICONS = {radio: CircleCheck, checkbox: SquareCheck};
-const UNSELECTED_ICONS = {radio: Circle, checkbox: Square};
+const INDICATOR_RADII = {radio: 11, checkbox: 6};
 
 interface OptionRowProps {
   title: string;
@@ -16,7 +13,6 @@ interface OptionRowProps {
   onPress: () => void;
   role?: 'radio' | 'checkbox';
   subtitle?: string;
-  value?: string;
   leading?: ReactNode;
 }
 
@@ -25,10 +21,10 @@ export function OptionRow({
   role = 'radio',
   ...rowProps
 }: OptionRowProps) {
-  const indicator = isSelected ? (
-    <Icon icon={SELECTED_ICONS[role]} color="primary" />
-  ) : (
-    <Icon icon={UNSELECTED_ICONS[role]} color="secondaryText" />
+  const indicator = (
+    <Indicator $isSelected={isSelected} $radius={INDICATOR_RADII[role]}>
+      {isSelected && <Icon icon={Check} color="onPrimary" size={16} />}
+    </Indicator>
   );
   return (
     <ListRow
@@ -39,3 +35,14 @@ export function OptionRow({
     />
   );
 }
+
+const Indicator = styled.View<{$isSelected: boolean; $radius: number}>`
+  width: 22px;
+  height: 22px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${({$radius}) => $radius}px;
+  border-width: ${({$isSelected}) => ($isSelected ? 0 : 1.5)}px;
+  border-color: ${({theme}) => theme.colors.secondaryText};
+  background-color: ${({theme, $isSelected}) => ($isSelected ? theme.colors.primary : 'transparent')};
+`;

@@ -15,7 +15,6 @@ interface SignedNumberInputProps {
   value: string;
   onChangeText: (text: string) => void;
   hasError: boolean;
-  placeholder?: string;
 }
 
 function toggleSign(text: string): string {

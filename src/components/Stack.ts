@@ -17,6 +17,21 @@ export const Row = styled(Column)<{$wrap?: boolean}>`
   ${({$wrap}) => $wrap && 'flex-wrap: wrap;'}
 `;
 
+/** Places its first and last child at opposite ends. */
+export const JustifiedRow = styled(Row)`
+  column-gap: 8px;
+  justify-content: space-between;
+`;
+
+export const AbsoluteFill = styled.View`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  overflow: hidden;
+`;
+
 export const Spacer = styled.View`
   flex-grow: 1;
 `;

@@ -16,7 +16,7 @@ function getBorderColor({
   if ($hasError) {
     return theme.colors.error;
   }
-  return $isFocused ? theme.colors.primary : theme.colors.border;
+  return $isFocused ? theme.colors.primary : theme.colors.strongBorder;
 }
 
 export const Frame = styled.View<FrameProps>`

@@ -2,16 +2,16 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import styled from 'styled-components/native';
 
+import {AbsoluteFill, Row} from '@/components/Stack';
 import {RADII, SCREEN_PADDING} from '@/theme/metrics';
 
-export const Overlay = styled.View`
-  position: absolute;
-  top: 0;
-  right: 0;
-  bottom: 0;
-  left: 0;
+export const Overlay = styled(AbsoluteFill)`
   z-index: 10;
-  overflow: hidden;
+`;
+
+export const Backdrop = styled.Pressable`
+  flex: 1;
+  background-color: black;
 `;
 
 export const modalStyle = {margin: 0};
@@ -40,6 +40,11 @@ export const Handle = styled.View`
   align-self: center;
   border-radius: 3px;
   background-color: ${({theme}) => theme.colors.border};
+`;
+
+/** The negative margin aligns the Dismiss icon with the trailing icons of the rows. */
+export const TitleRow = styled(Row)`
+  margin-right: -11px;
 `;
 
 export const Heading = styled.View`

@@ -59,7 +59,9 @@ export function BottomSheet(props: BottomSheetProps) {
         backdropTransitionInTiming={durationMs}
         backdropTransitionOutTiming={durationMs}
         useNativeDriver
-        onBackdropPress={onClose}
+        customBackdrop={
+          <S.Backdrop aria-hidden tabIndex={-1} onPress={onClose} />
+        }
         onBackButtonPress={onClose}>
         <S.KeyboardContainer behavior="padding" pointerEvents="box-none">
           <RetainedPanel {...props} />

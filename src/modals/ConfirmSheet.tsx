@@ -1,3 +1,5 @@
+import styled from 'styled-components/native';
+
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {Column} from '@/components/Stack';
@@ -44,7 +46,11 @@ export function ConfirmSheet({
           />
         </Column>
       }>
-      <AppText color="secondaryText">{message}</AppText>
+      <Message color="secondaryText">{message}</Message>
     </BottomSheet>
   );
 }
+
+const Message = styled(AppText)`
+  padding-bottom: 8px;
+`;

@@ -18,6 +18,9 @@ interface DeleteWorldSheetProps {
 
 function describeDeletion(database: Database, worldId: string): string {
   const counts = countWorldContents(database, worldId);
+  if (counts.locationCount === 0) {
+    return 'This world has no locations, so nothing else is deleted.';
+  }
   const locations = formatCount(counts.locationCount, 'location');
   const portalLinks = formatCount(counts.portalLinkCount, 'portal link');
   const screenshots = formatCount(counts.screenshotCount, 'screenshot');

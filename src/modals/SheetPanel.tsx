@@ -12,7 +12,6 @@ import {scheduleOnRN} from 'react-native-worklets';
 
 import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
-import {Row} from '@/components/Stack';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 
@@ -75,7 +74,7 @@ export function SheetPanel({
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <S.Handle />
-          <Row $gap={12}>
+          <S.TitleRow $gap={12}>
             {leading}
             <S.Heading>
               <AppText role="heading" variant="title" numberOfLines={2}>
@@ -93,7 +92,7 @@ export function SheetPanel({
               color="secondaryText"
               onPress={onClose}
             />
-          </Row>
+          </S.TitleRow>
         </View>
       </GestureDetector>
       {header}

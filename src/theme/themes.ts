@@ -3,6 +3,8 @@ export interface ThemeColors {
   surface: string;
   fill: string;
   border: string;
+  /** Stays visible on `surface` and `fill`. */
+  strongBorder: string;
   text: string;
   secondaryText: string;
   primary: string;
@@ -34,6 +36,7 @@ export const lightTheme: Theme = {
     surface: '#FFFFFF',
     fill: '#E9EBF0',
     border: '#E1E4EA',
+    strongBorder: '#D6DAE2',
     text: '#14161C',
     secondaryText: '#5F6675',
     primary: '#1560E0',
@@ -59,6 +62,7 @@ export const darkTheme: Theme = {
     surface: '#1A1D25',
     fill: '#262A35',
     border: '#2B303C',
+    strongBorder: '#424959',
     text: '#F3F5F9',
     secondaryText: '#A0A7B6',
     primary: '#6EA8FF',

@@ -6,8 +6,7 @@ import {match} from 'ts-pattern';
 import {useServices} from '@/services/ServicesContext';
 
 import {Button} from '../Button';
-import {EmptyState} from '../EmptyState';
-import {IconCircle} from '../IconCircle';
+import {StatusView} from '../StatusView';
 
 interface CameraGateProps extends PropsWithChildren {
   onManualEntry: () => void;
@@ -21,12 +20,13 @@ export function CameraGate({onManualEntry, children}: CameraGateProps) {
 
   if (!isAvailable) {
     return (
-      <EmptyState
-        artwork={<IconCircle icon={CameraOff} tone="neutral" size={72} />}
+      <StatusView
+        icon={CameraOff}
+        tone="neutral"
         title="No camera found"
-        message="This device has no back camera that Wayblock can use. You can still type your coordinates.">
-        <Button label="Manual entry" onPress={onManualEntry} />
-      </EmptyState>
+        message="This phone has no back camera that Wayblock can use. You can still type your coordinates."
+        footer={<Button label="Manual entry" onPress={onManualEntry} />}
+      />
     );
   }
 
@@ -36,22 +36,34 @@ export function CameraGate({onManualEntry, children}: CameraGateProps) {
   return match(status)
     .with('granted', () => children)
     .with('undetermined', () => (
-      <EmptyState
-        artwork={<IconCircle icon={CameraIcon} size={72} />}
+      <StatusView
+        icon={CameraIcon}
         title="Scan with your camera"
-        message="Point it at the game and Wayblock reads your coordinates. No picture is kept, and nothing leaves your phone.">
-        <Button label="Continue" onPress={requestPermission} />
-        {manualEntryButton}
-      </EmptyState>
+        message="Point it at the game and Wayblock reads your coordinates. No picture is kept, and nothing leaves your phone."
+        footer={
+          <>
+            <Button label="Continue" onPress={requestPermission} />
+            {manualEntryButton}
+          </>
+        }
+      />
     ))
     .with('denied', () => (
-      <EmptyState
-        artwork={<IconCircle icon={CameraOff} tone="warning" size={72} />}
+      <StatusView
+        icon={CameraOff}
+        tone="warning"
         title="Camera access is off"
-        message="Wayblock needs the camera to read coordinates from your game screen. Turn it on in Settings, or type them in.">
-        <Button label="Open settings" onPress={camera.openPermissionSettings} />
-        {manualEntryButton}
-      </EmptyState>
+        message="Wayblock needs the camera to read coordinates from your game screen. Turn it on in your phone’s settings, or type them in."
+        footer={
+          <>
+            <Button
+              label="Open settings"
+              onPress={camera.openPermissionSettings}
+            />
+            {manualEntryButton}
+          </>
+        }
+      />
     ))
     .exhaustive();
 }

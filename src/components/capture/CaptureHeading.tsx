@@ -9,7 +9,7 @@ import type {ColorName} from '@/theme/themes';
 
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
-import {Row} from '../Stack';
+import {JustifiedRow, Row} from '../Stack';
 
 interface CaptureHeadingProps extends PropsWithChildren {
   title: string;
@@ -30,7 +30,7 @@ export function CaptureHeading({
   useAnnouncement(title);
 
   return (
-    <Container $gap={4} $wrap>
+    <JustifiedRow $gap={4} $wrap>
       <TitleRow $gap={8}>
         {icon ? (
           <Icon icon={icon} color={iconColor} size={isCompact ? 20 : 24} />
@@ -42,13 +42,9 @@ export function CaptureHeading({
         </AppText>
       </TitleRow>
       {children}
-    </Container>
+    </JustifiedRow>
   );
 }
-
-const Container = styled(Row)`
-  justify-content: space-between;
-`;
 
 const TitleRow = styled(Row)`
   max-width: 100%;

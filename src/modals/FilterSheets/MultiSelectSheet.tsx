@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
 
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {OptionRow} from '@/components/OptionRow';
-import {Column, Row} from '@/components/Stack';
+import {Column} from '@/components/Stack';
 
 import {BottomSheet, type SheetVisibilityProps} from '../BottomSheet';
 import type {SheetPanelProps} from '../SheetPanel';
@@ -37,16 +38,15 @@ export function MultiSelectSheet<Value extends string>({
     <BottomSheet
       {...sheetProps}
       footer={
-        <Row $gap={8}>
+        <ButtonRow>
           <Button
             label="Reset"
             variant="secondary"
-            isFlexible
             isDisabled={values.length === 0}
             onPress={() => onChange([])}
           />
-          <Button label="Done" isFlexible onPress={sheetProps.onClose} />
-        </Row>
+          <Button label="Done" onPress={sheetProps.onClose} />
+        </ButtonRow>
       }>
       <Column>
         {options.map(({value, label, leading}) => (

@@ -15,7 +15,7 @@ const FILE_SYSTEM_FAILURES: Record<TransferKind, FailureText> = {
   read: {
     title: 'Couldn’t read that file',
     message:
-      'Check that it has finished downloading and that this phone has free storage, then pick it again.',
+      'Check that it has finished downloading and that this phone has free storage, then choose it again.',
   },
 };
 

@@ -21,6 +21,9 @@ export function describeReplacement(
 
 export function describeMerge(database: Database, backup: Backup): string {
   const {addedCount, replacedCount} = countMergedLocations(database, backup);
+  if (addedCount + replacedCount === 0) {
+    return 'No locations will be added or replaced: this phone already has them all. Your settings stay.';
+  }
   return `${formatCount(addedCount, 'location')} will be added, and ${formatInteger(replacedCount)} replaced by a newer version from the backup. Your other locations and your settings stay.`;
 }
 

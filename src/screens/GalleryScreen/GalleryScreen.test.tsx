@@ -53,6 +53,15 @@ describe('an image with coordinates', () => {
     expect(screen.getByLabelText('Z -340')).toBeOnTheScreen();
   });
 
+  test('is not discarded with the form without a question', async () => {
+    await openImage(SCREENSHOT);
+    await pressButton('Use');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   test("becomes the location's screenshot", async () => {
     const {fileSystem} = services;
     const image = await openImage(SCREENSHOT);
@@ -93,7 +102,7 @@ test('ignores the late result for an image that was replaced', async () => {
   );
   await openImage(SCENERY);
   await queuePickedImage(services, SCREENSHOT);
-  await pressButton('Pick another image');
+  await pressButton('Choose another image');
 
   resolveText('Position: 1, 2, 3');
   await pressButton('Use');
@@ -155,7 +164,7 @@ describe('no usable image', () => {
   test('cancelling the picker goes back', async () => {
     await openGallery();
 
-    expect(screen.queryByText('Pick a screenshot')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Choose a screenshot')).not.toBeOnTheScreen();
   });
 
   test('denied access leads to the system settings', async () => {
@@ -183,7 +192,7 @@ describe('no usable image', () => {
 
     await openGallery();
 
-    expect(screen.getByText('Can’t open this image')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t open this image')).toBeOnTheScreen();
   });
 
   test('reports an undecodable file', async () => {
@@ -192,7 +201,7 @@ describe('no usable image', () => {
 
     await openGallery();
 
-    expect(screen.getByText('Can’t open this image')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t open this image')).toBeOnTheScreen();
   });
 
   test.each([

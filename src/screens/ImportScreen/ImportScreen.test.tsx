@@ -218,6 +218,20 @@ describe('commit', () => {
     expect(screen.getByRole('button', {name: 'Home'})).toBeOnTheScreen();
   });
 
+  test('shows the new location although the list had a search', async () => {
+    await renderApp(TWO_WORLDS);
+    await pressButton('Survival');
+    await enterText('Search names, tags and notes', 'home');
+    await pressButton('Menu');
+    await pressButton('Import');
+    await submitImportText('Mill — 5 64 5 (Overworld)');
+
+    await pressButton('Add 1 location');
+    await pressButton('See your locations');
+
+    expect(screen.getByRole('button', {name: 'Mill'})).toBeOnTheScreen();
+  });
+
   test('shows progress for a long list', async () => {
     await openImport();
     await submitImportText(buildCsv(1000));

@@ -35,7 +35,7 @@ function createRefusedStep(
       ? cause
       : new ImportRefusedError(
           'unreadable',
-          'The file didn’t open. Check that it’s on this phone and isn’t empty, then pick it again.',
+          'The file didn’t open. Check that it’s on this phone and isn’t empty, then choose it again.',
         );
   return {name: 'refused', document, error};
 }

@@ -21,6 +21,9 @@ export function useDistanceText(location: Location): string | null {
   if (result === null) {
     return null;
   }
+  if (result.distance === 0 && !result.isViaPortal) {
+    return 'You’re here';
+  }
   const suffix = result.isViaPortal ? 'via portal' : 'away';
   return `${formatCount(result.distance, 'block')} ${suffix}`;
 }

@@ -7,16 +7,6 @@ export const HeaderLayer = styled.View`
   z-index: 1;
 `;
 
-/** Extends under the header and the status bar. */
-export const PreviewLayer = styled.View`
-  position: absolute;
-  top: 0;
-  right: 0;
-  bottom: 0;
-  left: 0;
-  overflow: hidden;
-`;
-
 export const Hint = styled.View`
   position: absolute;
   right: ${SCREEN_PADDING}px;

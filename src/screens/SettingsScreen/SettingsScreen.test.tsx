@@ -73,7 +73,7 @@ test('a preset sets the arrival radius', async () => {
 
   await pressControl('radio', '32');
 
-  expect(screen.getByText('Arrive within 32 blocks')).toBeOnTheScreen();
+  expect(screen.getByText('Within 32 blocks')).toBeOnTheScreen();
 });
 
 test('a failed write shows a toast and keeps the setting', async () => {
@@ -112,7 +112,7 @@ test.each([
 test('a license expands to its full text', async () => {
   await renderSettings();
 
-  await pressButton(/^Open-source licences/);
+  await pressButton(/^Open-source licenses/);
   await pressButton(/^pretendard/);
 
   expect(

@@ -1,14 +1,13 @@
 import styled from 'styled-components/native';
 
-import {Row} from '@/components/Stack';
+import {JustifiedRow, Row} from '@/components/Stack';
 import {Touchable} from '@/components/Touchable';
 import {GUIDE_THEMES} from '@/theme/guideThemes';
 import {RADII, SCREEN_PADDING} from '@/theme/metrics';
 import type {ColorName} from '@/theme/themes';
 
-export const Header = styled(Row)`
+export const Header = styled(JustifiedRow)`
   padding: 12px ${SCREEN_PADDING}px 10px;
-  justify-content: space-between;
 `;
 
 export const CardRow = styled(Row)<{$background: ColorName}>`
@@ -23,6 +22,10 @@ export const CardButton = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 12px;
+`;
+
+export const CardTitleRow = styled(Row)`
+  column-gap: 6px;
 `;
 
 export const TripIconCircle = styled.View`

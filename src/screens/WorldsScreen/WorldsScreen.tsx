@@ -49,7 +49,7 @@ export function WorldsScreen({navigation}: ScreenProps<'Worlds'>) {
       {summaries.length === 0 ? (
         <NoWorldsState />
       ) : (
-        <ScreenContent>
+        <ScreenContent gap={12}>
           <ContinueTripCard />
           {summaries.map(summary => (
             <WorldCard

@@ -4,8 +4,8 @@ import {useState} from 'react';
 import {restoreBackupAtom} from '@/atoms/backups';
 import {databaseAtom} from '@/atoms/database';
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {ScreenFooter} from '@/components/ScreenFooter';
-import {Row} from '@/components/Stack';
 import {useSingleSubmit} from '@/hooks/useSingleSubmit';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import type {RestoreMode} from '@/models/backup';
@@ -50,19 +50,14 @@ export function BackupContents({
             onPress={() => restoreBackup('addWorld')}
           />
         ) : (
-          <Row $gap={8}>
+          <ButtonRow>
             <Button
               label="Replace all"
               variant="secondary"
-              isFlexible
               onPress={() => setModeToConfirm('replaceAll')}
             />
-            <Button
-              label="Merge"
-              isFlexible
-              onPress={() => setModeToConfirm('merge')}
-            />
-          </Row>
+            <Button label="Merge" onPress={() => setModeToConfirm('merge')} />
+          </ButtonRow>
         )}
       </ScreenFooter>
       <ConfirmSheet

@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import {AppText} from '@/components/AppText';
 import {WorldThumbnail} from '@/components/artwork/WorldThumbnail';
 import {Badge} from '@/components/Badge';
@@ -8,6 +6,8 @@ import {ListRow} from '@/components/ListRow';
 import {ScreenContent} from '@/components/ScreenContent';
 import {Section} from '@/components/Section';
 import {Column, Row} from '@/components/Stack';
+import {StepTitle} from '@/components/StepTitle';
+import {formatDate, formatTime} from '@/domain/format/dates';
 import {formatCount, formatInteger} from '@/domain/format/numbers';
 import {summarizeWorlds} from '@/domain/worlds/summarizeWorlds';
 import type {Backup} from '@/models/backup';
@@ -33,12 +33,10 @@ export function BackupSummary({
   return (
     <ScreenContent>
       <Column $gap={2}>
-        <AppText role="heading" variant="title">
-          {SCOPE_LABELS[backup.scope]}
-        </AppText>
-        <AppText variant="secondary" color="secondaryText">
-          Made {dayjs(backup.createdAt).format('D MMMM YYYY [at] HH:mm')}
-        </AppText>
+        <StepTitle
+          title={SCOPE_LABELS[backup.scope]}
+          subtitle={`Made ${formatDate(backup.createdAt)} at ${formatTime(backup.createdAt)}`}
+        />
         <AppText
           variant="caption"
           color="secondaryText"

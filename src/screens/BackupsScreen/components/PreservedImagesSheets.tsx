@@ -43,7 +43,7 @@ export function PreservedImagesSheets(sheetProps: SheetVisibilityProps) {
       <ConfirmSheet
         isVisible={isConfirming}
         title={`Delete ${formatCount(imageCount, 'screenshot')}?`}
-        message="Screenshots that belong to a location stay. You can’t undo this."
+        message="Screenshots that belong to a location stay. You can’t undo it."
         confirmLabel="Delete screenshots"
         isDestructive
         onConfirm={deleteImages}

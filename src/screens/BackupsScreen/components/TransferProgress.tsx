@@ -3,10 +3,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {IconCircle} from '@/components/IconCircle';
 import {ProgressBar} from '@/components/ProgressBar';
-import {ScreenFooter} from '@/components/ScreenFooter';
+import {StatusView} from '@/components/StatusView';
 import {useWakeLock} from '@/hooks/useWakeLock';
 
 import type {StepProps} from '../BackupsStep';
@@ -15,7 +13,7 @@ const TRANSFERS = {
   write: {
     icon: Archive,
     title: 'Making your backup',
-    message: 'Keep Wayblock open. Next you choose where to save it.',
+    message: 'Keep Wayblock open. Next, you’ll choose where to save it.',
   },
   read: {
     icon: ArchiveRestore,
@@ -31,23 +29,15 @@ export function TransferProgress({step, onClose}: StepProps<'progress'>) {
   useWakeLock(true);
 
   return (
-    <>
-      <EmptyState
-        artwork={<IconCircle icon={icon} size={72} />}
-        title={title}
-        message={message}>
-        <ProgressBar label={title} fraction={step.percentage / 100} />
-        <AppText
-          variant="caption"
-          color="secondaryText"
-          align="center"
-          isTabular>
-          {step.percentage}%
-        </AppText>
-      </EmptyState>
-      <ScreenFooter>
-        <Button label="Cancel" variant="secondary" onPress={onClose} />
-      </ScreenFooter>
-    </>
+    <StatusView
+      icon={icon}
+      title={title}
+      message={message}
+      footer={<Button label="Cancel" variant="secondary" onPress={onClose} />}>
+      <ProgressBar label={title} fraction={step.percentage / 100} />
+      <AppText variant="caption" color="secondaryText" align="center" isTabular>
+        {step.percentage}%
+      </AppText>
+    </StatusView>
   );
 }

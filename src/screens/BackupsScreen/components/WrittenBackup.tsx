@@ -6,11 +6,9 @@ import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {IconCircle} from '@/components/IconCircle';
+import {ButtonRow} from '@/components/ButtonRow';
 import {Notice} from '@/components/Notice';
-import {ScreenFooter} from '@/components/ScreenFooter';
-import {Row} from '@/components/Stack';
+import {StatusView} from '@/components/StatusView';
 import {formatCount} from '@/domain/format/numbers';
 
 import {BackupFileCard} from './BackupFileCard';
@@ -42,7 +40,7 @@ const OUTCOMES = {
     icon: TriangleAlert,
     tone: 'error',
     title: 'Couldn’t save it there',
-    message: 'The backup isn’t saved yet. Try again, or pick another place.',
+    message: 'The backup isn’t saved yet. Try again, or choose another place.',
   },
 } as const;
 
@@ -50,45 +48,38 @@ export function WrittenBackup({step: {file}, onClose}: StepProps<'written'>) {
   const {outcome, isPending, saveFile, shareFile} = useBackupExport(
     file.filePath,
   );
-  const {icon, tone, title, message} = OUTCOMES[outcome];
   return (
-    <>
-      <EmptyState
-        artwork={<IconCircle icon={icon} tone={tone} size={72} />}
-        title={title}
-        message={message}>
-        <BackupFileCard file={file} />
-        {file.missingImageCount > 0 && (
-          <Notice
-            icon={ImageOff}
-            tone="warning"
-            message={`Left out ${formatCount(file.missingImageCount, 'screenshot')} whose image is missing.`}
-          />
-        )}
-      </EmptyState>
-      <ScreenFooter>
-        <Row $gap={8}>
+    <StatusView
+      {...OUTCOMES[outcome]}
+      footer={
+        <ButtonRow>
           <Button
             label="Share"
             icon={Share}
             variant="secondary"
-            isFlexible
             isDisabled={isPending}
             onPress={shareFile}
           />
           {outcome === 'completed' ? (
-            <Button label="Done" icon={Check} isFlexible onPress={onClose} />
+            <Button label="Done" icon={Check} onPress={onClose} />
           ) : (
             <Button
               label="Save file"
               icon={Download}
-              isFlexible
               isLoading={isPending}
               onPress={saveFile}
             />
           )}
-        </Row>
-      </ScreenFooter>
-    </>
+        </ButtonRow>
+      }>
+      <BackupFileCard file={file} />
+      {file.missingImageCount > 0 && (
+        <Notice
+          icon={ImageOff}
+          tone="warning"
+          message={`Left out ${formatCount(file.missingImageCount, 'screenshot')} that this phone no longer has.`}
+        />
+      )}
+    </StatusView>
   );
 }

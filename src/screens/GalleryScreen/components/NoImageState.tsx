@@ -4,8 +4,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 
 import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {IconCircle} from '@/components/IconCircle';
+import {StatusView} from '@/components/StatusView';
 import {TextButton} from '@/components/TextButton';
 import {IMAGE_TOO_LARGE_MESSAGE} from '@/models/imageLimits';
 import {useServices} from '@/services/ServicesContext';
@@ -16,21 +15,20 @@ const CONTENTS = {
   picking: {
     icon: Images,
     tone: 'primary',
-    title: 'Pick a screenshot',
-    message:
-      'Choose one that shows your coordinates. It is read on your phone and never leaves it.',
+    title: 'Choose a screenshot',
+    message: 'Use one that shows your coordinates. It never leaves your phone.',
   },
   denied: {
     icon: ImageOff,
     tone: 'warning',
     title: 'Photo access is off',
     message:
-      'Wayblock needs it to read the screenshot you pick. Turn it on in Settings, or type the coordinates.',
+      'Wayblock needs it to read your screenshot. Turn it on in your phone’s settings, or type the coordinates.',
   },
   undecodable: {
     icon: FileWarning,
     tone: 'error',
-    title: 'Can’t open this image',
+    title: 'Couldn’t open this image',
     message:
       'It may be damaged, or in a format that Wayblock can’t read. Try a PNG or JPEG screenshot.',
   },
@@ -55,24 +53,25 @@ export function NoImageState({
 }: NoImageStateProps) {
   // The system has one settings page for all of an app's permissions.
   const {openPermissionSettings} = useServices().camera;
-  const {icon, tone, title, message} = CONTENTS[status];
   const isDenied = status === 'denied';
   return (
-    <EmptyState
-      artwork={<IconCircle icon={icon} tone={tone} size={72} />}
-      title={title}
-      message={message}>
-      {isDenied ? (
-        <Button label="Open settings" onPress={openPermissionSettings} />
-      ) : (
-        <Button label="Pick an image" onPress={onPickImage} />
-      )}
-      <Button
-        label="Manual entry"
-        variant="secondary"
-        onPress={onManualEntry}
-      />
+    <StatusView
+      {...CONTENTS[status]}
+      footer={
+        <>
+          {isDenied ? (
+            <Button label="Open settings" onPress={openPermissionSettings} />
+          ) : (
+            <Button label="Choose an image" onPress={onPickImage} />
+          )}
+          <Button
+            label="Manual entry"
+            variant="secondary"
+            onPress={onManualEntry}
+          />
+        </>
+      }>
       {isDenied && <TextButton label="Try again" onPress={onPickImage} />}
-    </EmptyState>
+    </StatusView>
   );
 }

@@ -8,7 +8,7 @@ export function ReadingPanel({onPickImage}: {onPickImage: () => void}) {
     <CapturePanel
       footer={
         <Button
-          label="Pick another image"
+          label="Choose another image"
           variant="secondary"
           onPress={onPickImage}
         />

@@ -27,7 +27,7 @@ export function DecimalMarkField({
   if (ambiguousText === undefined) {
     return null;
   }
-  const separatorName = ambiguousText.includes(',') ? 'comma' : 'point';
+  const separatorName = ambiguousText.includes(',') ? 'comma' : 'period';
   return (
     <Section label={`What does “${ambiguousText}” mean?`}>
       <ListCard>

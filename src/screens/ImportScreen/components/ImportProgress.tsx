@@ -2,14 +2,13 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import {ActivityIndicator} from 'react-native';
 import {useTheme} from 'styled-components/native';
 
-import {EmptyState} from '@/components/EmptyState';
-import {IconCircle} from '@/components/IconCircle';
+import {StatusView} from '@/components/StatusView';
 
 export function ImportProgress({title}: {title: string}) {
   const {colors} = useTheme();
   return (
-    <EmptyState
-      artwork={<IconCircle icon={FileInput} size={72} />}
+    <StatusView
+      icon={FileInput}
       title={title}
       message="This only takes a moment.">
       <ActivityIndicator
@@ -17,6 +16,6 @@ export function ImportProgress({title}: {title: string}) {
         size="large"
         color={colors.primary}
       />
-    </EmptyState>
+    </StatusView>
   );
 }

@@ -8,6 +8,7 @@ import {Notice} from '@/components/Notice';
 import {ScreenContent} from '@/components/ScreenContent';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {Section} from '@/components/Section';
+import {StepTitle} from '@/components/StepTitle';
 import {
   assignColumn,
   getColumnField,
@@ -22,7 +23,6 @@ import {FIELD_OPTIONS, getFieldLabel} from '../fieldOptions';
 import type {ImportSource} from '../ImportStep';
 import {ColumnRow} from './ColumnRow';
 import {DecimalMarkField} from './DecimalMarkField';
-import {StepTitle} from './StepTitle';
 
 interface MappingStepProps {
   source: ImportSource;
@@ -66,7 +66,7 @@ export function MappingStep({source, onChange, onContinue}: MappingStepProps) {
             ))}
           </ListCard>
         </Section>
-        <Section label="Rows without a dimension are in">
+        <Section label="Rows without a dimension are in the">
           <DimensionControl
             value={defaultDimension}
             onChange={dimension => updateOptions({defaultDimension: dimension})}

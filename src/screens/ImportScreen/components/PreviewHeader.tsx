@@ -7,6 +7,7 @@ import {Icon} from '@/components/Icon';
 import {ListCard} from '@/components/ListCard';
 import {Notice} from '@/components/Notice';
 import {Column} from '@/components/Stack';
+import {StepTitle} from '@/components/StepTitle';
 import {TextButton} from '@/components/TextButton';
 import {formatInteger} from '@/domain/format/numbers';
 import {describeAssumptions} from '@/domain/import/describeAssumptions';
@@ -17,7 +18,6 @@ import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {describeSource} from '../describeSource';
 import * as S from '../ImportScreen.style';
 import type {ImportSource} from '../ImportStep';
-import {StepTitle} from './StepTitle';
 
 function describeCounts({validRows, rejectedRows}: ImportPreview): string {
   const readyText = `${formatInteger(validRows.length)} ready`;

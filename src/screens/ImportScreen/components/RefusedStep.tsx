@@ -6,10 +6,8 @@ import Files from 'lucide-react-native/icons/files';
 import SearchX from 'lucide-react-native/icons/search-x';
 
 import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {IconCircle} from '@/components/IconCircle';
 import {Notice} from '@/components/Notice';
-import {ScreenFooter} from '@/components/ScreenFooter';
+import {StatusView} from '@/components/StatusView';
 import {formatByteCount} from '@/domain/backup/formatByteCount';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
@@ -39,39 +37,37 @@ export function RefusedStep({
   onPickFile: () => void;
 }) {
   const navigation = useAppNavigation();
-  const {icon, tone, title} = REFUSALS[error.code];
   const canRestore = error.code === 'largeBackup';
   return (
-    <>
-      <EmptyState
-        artwork={<IconCircle icon={icon} tone={tone} size={72} />}
-        title={title}
-        message={error.message}>
-        {document && (
-          <Notice
-            icon={FileText}
-            tone="neutral"
-            message={`${document.fileName} · ${formatByteCount(document.byteCount)}`}
-          />
-        )}
-      </EmptyState>
-      <ScreenFooter>
-        {document && canRestore && (
-          <Button
-            label="Open in Restore"
-            onPress={() => navigation.navigate('Backups', {document})}
-          />
-        )}
-        {document ? (
-          <Button
-            label="Choose another file"
-            variant={canRestore ? 'secondary' : 'primary'}
-            onPress={onPickFile}
-          />
-        ) : (
-          <Button label="Try again" onPress={navigation.goBack} />
-        )}
-      </ScreenFooter>
-    </>
+    <StatusView
+      {...REFUSALS[error.code]}
+      message={error.message}
+      footer={
+        <>
+          {document && canRestore && (
+            <Button
+              label="Open in Restore"
+              onPress={() => navigation.navigate('Backups', {document})}
+            />
+          )}
+          {document ? (
+            <Button
+              label="Choose another file"
+              variant={canRestore ? 'secondary' : 'primary'}
+              onPress={onPickFile}
+            />
+          ) : (
+            <Button label="Try again" onPress={navigation.goBack} />
+          )}
+        </>
+      }>
+      {document && (
+        <Notice
+          icon={FileText}
+          tone="neutral"
+          message={`${document.fileName} · ${formatByteCount(document.byteCount)}`}
+        />
+      )}
+    </StatusView>
   );
 }

@@ -3,15 +3,15 @@ import Check from 'lucide-react-native/icons/check';
 
 import {markWorldUsedAtom} from '@/atoms/worlds';
 import {Button} from '@/components/Button';
-import {IconCircle} from '@/components/IconCircle';
 import {ScreenFooter} from '@/components/ScreenFooter';
+import {StatusIcon} from '@/components/StatusIcon';
+import {StepTitle} from '@/components/StepTitle';
 import {formatInteger} from '@/domain/format/numbers';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 import * as S from '../ImportScreen.style';
 import type {StepOf} from '../ImportStep';
 import {ImportRowList} from './ImportRowList';
-import {StepTitle} from './StepTitle';
 
 export function ResultStep({step: {world, preview}}: {step: StepOf<'result'>}) {
   const navigation = useAppNavigation();
@@ -20,7 +20,14 @@ export function ResultStep({step: {world, preview}}: {step: StepOf<'result'>}) {
 
   function openWorld() {
     markWorldUsed(world.id);
-    navigation.popTo('Locations', {worldId: world.id});
+    // A list lower in the stack would keep a search or filter that hides the new locations.
+    navigation.reset({
+      index: 1,
+      routes: [
+        {name: 'Worlds'},
+        {name: 'Locations', params: {worldId: world.id}},
+      ],
+    });
   }
 
   return (
@@ -31,7 +38,7 @@ export function ResultStep({step: {world, preview}}: {step: StepOf<'result'>}) {
         validLabel="Added"
         header={
           <S.ResultHeader>
-            <IconCircle icon={Check} tone="success" size={72} />
+            <StatusIcon icon={Check} tone="success" />
             <StepTitle
               title={title}
               subtitle={`Saved in ${world.name}`}

@@ -12,12 +12,12 @@ import {Notice} from '@/components/Notice';
 import {ScreenContent} from '@/components/ScreenContent';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {Column} from '@/components/Stack';
+import {StepTitle} from '@/components/StepTitle';
 import {TextButton} from '@/components/TextButton';
 import {IMPORT_LIMITS_TEXT} from '@/domain/import/importLimits';
 import {useServices} from '@/services/ServicesContext';
 
 import * as S from '../ImportScreen.style';
-import {StepTitle} from './StepTitle';
 
 interface SourceStepProps {
   text: string;
@@ -50,7 +50,7 @@ export function SourceStep({
       <ScreenContent>
         <StepTitle
           title="Bring in your locations"
-          subtitle="From a spreadsheet, your notes or a friend’s message. You check them before they’re added."
+          subtitle="From a spreadsheet, your notes or a friend’s message. You’ll check them before they’re added."
         />
         <ListCard>
           <ListRow

@@ -1,18 +1,17 @@
-import dayjs from 'dayjs';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import styled from 'styled-components/native';
 
 import {AppText} from '@/components/AppText';
 import {Badge} from '@/components/Badge';
 import {Card} from '@/components/Card';
-import {Row} from '@/components/Stack';
+import {JustifiedRow, Row} from '@/components/Stack';
 import {TextButton} from '@/components/TextButton';
+import {formatDate} from '@/domain/format/dates';
 import {formatCount} from '@/domain/format/numbers';
 import type {Location} from '@/models/location';
 import type {Tag} from '@/models/tag';
 
 function describeLatestActivity({lastUsedAt, createdAt}: Location): string {
-  const date = dayjs(lastUsedAt ?? createdAt).format('MMM D, YYYY');
+  const date = formatDate(lastUsedAt ?? createdAt);
   return lastUsedAt ? `Last visit ${date}` : `Added ${date}`;
 }
 
@@ -46,7 +45,7 @@ export function NotesCard({location, tags, onEdit}: NotesCardProps) {
           ))}
         </Row>
       )}
-      <ActivityRow $wrap>
+      <JustifiedRow $wrap>
         <AppText variant="caption" color="secondaryText">
           {describeLatestActivity(location)}
         </AppText>
@@ -55,12 +54,7 @@ export function NotesCard({location, tags, onEdit}: NotesCardProps) {
             ? 'Not visited yet'
             : `Visited ${formatCount(useCount, 'time')}`}
         </AppText>
-      </ActivityRow>
+      </JustifiedRow>
     </Card>
   );
 }
-
-const ActivityRow = styled(Row)`
-  column-gap: 8px;
-  justify-content: space-between;
-`;

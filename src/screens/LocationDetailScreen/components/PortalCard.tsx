@@ -23,7 +23,7 @@ export function PortalCard({partner, ...props}: PortalCardProps) {
         aria-label="Link portal"
         title="Link portal"
         titleColor="primary"
-        subtitle="Pick its other end, so routes can use it"
+        subtitle="Choose its other end for routes"
         leading={<Icon icon={Link} color="primary" />}
         onPress={props.onChangeLink}
       />

@@ -6,9 +6,7 @@ import {useState} from 'react';
 
 import {loadStoreAtom, resetStoreAtom} from '@/atoms/storageState';
 import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {IconCircle} from '@/components/IconCircle';
-import {ScreenFooter} from '@/components/ScreenFooter';
+import {StatusView} from '@/components/StatusView';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 
 const FAILURES = {
@@ -39,28 +37,28 @@ export function LoadFailure({status}: {status: keyof typeof FAILURES}) {
   const loadStore = useSetAtom(loadStoreAtom);
   const resetStore = useSetAtom(resetStoreAtom);
   const [isConfirming, setIsConfirming] = useState(false);
-  const {icon, tone, title, message} = FAILURES[status];
+
   return (
     <>
-      <EmptyState
-        artwork={<IconCircle icon={icon} tone={tone} size={72} />}
-        title={title}
-        message={message}
+      <StatusView
+        {...FAILURES[status]}
+        footer={
+          <>
+            <Button label="Try again" onPress={loadStore} />
+            {status !== 'writeFailed' && (
+              <Button
+                label="Start over"
+                variant="secondary"
+                onPress={() => setIsConfirming(true)}
+              />
+            )}
+          </>
+        }
       />
-      <ScreenFooter>
-        <Button label="Try again" onPress={loadStore} />
-        {status !== 'writeFailed' && (
-          <Button
-            label="Start over"
-            variant="secondary"
-            onPress={() => setIsConfirming(true)}
-          />
-        )}
-      </ScreenFooter>
       <ConfirmSheet
         isVisible={isConfirming}
         title="Start over?"
-        message="This erases the worlds that couldn’t be opened, and you can’t undo it. Afterwards you can restore a backup file from Backups, where your screenshots are kept too."
+        message="This erases the worlds that couldn’t be opened. You can’t undo it. Afterward, open Backups to restore a backup file or to get your screenshots back."
         confirmLabel="Erase and start over"
         isDestructive
         onConfirm={resetStore}

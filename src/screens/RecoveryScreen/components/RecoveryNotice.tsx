@@ -5,10 +5,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {databaseAtom} from '@/atoms/database';
 import {storageStateAtom} from '@/atoms/storageState';
 import {Button} from '@/components/Button';
-import {EmptyState} from '@/components/EmptyState';
-import {IconCircle} from '@/components/IconCircle';
 import {Notice} from '@/components/Notice';
-import {ScreenFooter} from '@/components/ScreenFooter';
+import {StatusView} from '@/components/StatusView';
 import {describeRecordCounts} from '@/domain/backup/describeRecordCounts';
 import {formatAge} from '@/domain/format/formatAge';
 
@@ -21,22 +19,21 @@ export function RecoveryNotice({
   const setStorageState = useSetAtom(storageStateAtom);
   const age = formatAge(snapshotCreatedAt, Date.now());
   return (
-    <>
-      <EmptyState
-        artwork={<IconCircle icon={ShieldCheck} tone="success" size={72} />}
-        title="Your worlds were recovered"
-        message={`Wayblock’s data was damaged. Its safety copy brought back ${counts}.`}>
-        <Notice
-          icon={Clock}
-          message={`The copy was made ${age}. Anything you changed later is missing.`}
-        />
-      </EmptyState>
-      <ScreenFooter>
+    <StatusView
+      icon={ShieldCheck}
+      tone="success"
+      title="Your worlds were recovered"
+      message={`Wayblock’s data was damaged. Its safety copy brought back ${counts}.`}
+      footer={
         <Button
           label="Continue"
           onPress={() => setStorageState({status: 'ready'})}
         />
-      </ScreenFooter>
-    </>
+      }>
+      <Notice
+        icon={Clock}
+        message={`The copy was made ${age}. Anything you changed later is missing.`}
+      />
+    </StatusView>
   );
 }

@@ -4,10 +4,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {CaptureHeading} from '@/components/capture/CaptureHeading';
 import {CapturePanel} from '@/components/capture/CapturePanel';
 import {ShowCoordinatesSteps} from '@/components/ShowCoordinatesSteps';
-import {Column, Row} from '@/components/Stack';
 import type {ScanState} from '@/domain/scan/reduceScan';
 import type {Edition} from '@/models/world';
 
@@ -54,20 +54,17 @@ export function ScanStatusPanel({
   return (
     <CapturePanel
       footer={
-        <Row $gap={8}>
-          <Column $fill>
-            <Button
-              label="Manual entry"
-              variant="secondary"
-              onPress={onManualEntry}
-            />
-          </Column>
+        <ButtonRow>
+          <Button
+            label="Manual entry"
+            variant="secondary"
+            onPress={onManualEntry}
+          />
+
           {canRetry && (
-            <Column $fill>
-              <Button label="Retry" icon={RotateCcw} onPress={onRetry} />
-            </Column>
+            <Button label="Retry" icon={RotateCcw} onPress={onRetry} />
           )}
-        </Row>
+        </ButtonRow>
       }>
       <CaptureHeading {...HEADINGS[state.status]} />
       {advice === null ? (

@@ -1,6 +1,7 @@
 import {FramingOverlay} from '@/components/camera/FramingOverlay';
 import {useCameraFraming} from '@/components/camera/useCameraFraming';
 import {CaptureResultPanel} from '@/components/capture/CaptureResultPanel';
+import {AbsoluteFill} from '@/components/Stack';
 import {isScanRunning} from '@/domain/scan/reduceScan';
 import type {CaptureFlow} from '@/hooks/useCaptureFlow';
 import {useEdition} from '@/hooks/useEdition';
@@ -24,13 +25,13 @@ export function Scanner({flow}: {flow: CaptureFlow}) {
   const {result} = state;
   return (
     <>
-      <S.PreviewLayer onLayout={handleLayout}>
+      <AbsoluteFill onLayout={handleLayout}>
         <camera.Preview framing={framing} {...previewProps} />
         <FramingOverlay framing={framing} isFound={result !== null} />
         {isScanRunning(state) && (
           <AimingHint edition={edition} framing={framing} />
         )}
-      </S.PreviewLayer>
+      </AbsoluteFill>
       <S.PanelLayer pointerEvents="box-none">
         {result === null ? (
           <ScanStatusPanel

@@ -24,7 +24,7 @@ export function AboutSection({onShowLicenses}: {onShowLicenses: () => void}) {
           leading={<IconCircle icon={ShieldCheck} tone="success" />}
         />
         <ListRow
-          title="Open-source licences"
+          title="Open-source licenses"
           subtitle="Pretendard, Lucide and more"
           leading={<IconCircle icon={Scale} tone="neutral" />}
           onPress={onShowLicenses}

@@ -55,7 +55,7 @@ export function DistanceSection({arrivalRadius, onChange}: ArrivalRadiusProps) {
         <Column>
           <ListRow
             title="Arrival radius"
-            subtitle={`Arrive within ${arrivalRadius} blocks`}
+            subtitle={`Within ${arrivalRadius} blocks`}
             trailing={
               <RadiusStepper
                 arrivalRadius={arrivalRadius}

@@ -20,21 +20,21 @@ export function GuideSection({settings, onChange}: GuideSectionProps) {
         <SwitchRow
           icon={Volume2}
           title="Voice guidance"
-          subtitle="Says turns and distances aloud"
+          subtitle="Speaks every turn"
           value={settings.voice}
           onChange={voice => onChange({voice})}
         />
         <SwitchRow
           icon={Vibrate}
           title="Vibration"
-          subtitle="Buzzes once when you arrive"
+          subtitle="Once, when you arrive"
           value={settings.vibrate}
           onChange={vibrate => onChange({vibrate})}
         />
         <SwitchRow
           icon={BatteryLow}
           title="Low-power mode"
-          subtitle="No animation, dims after 30 s"
+          subtitle="No animation. Dims after 30 seconds."
           value={settings.lowPower}
           onChange={lowPower => onChange({lowPower})}
         />

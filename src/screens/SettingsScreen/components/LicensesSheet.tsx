@@ -43,7 +43,7 @@ function LicenseRow({name, license, text}: (typeof licenses)[number]) {
 
 export function LicensesSheet(props: SheetVisibilityProps) {
   return (
-    <BottomSheet {...props} title="Open-source licences" isFullHeight>
+    <BottomSheet {...props} title="Open-source licenses" isFullHeight>
       <AppText variant="secondary" color="secondaryText">
         Wayblock is made with the Pretendard typeface, Lucide icons and these
         libraries.

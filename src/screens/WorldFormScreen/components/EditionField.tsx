@@ -8,8 +8,8 @@ import {Section} from '@/components/Section';
 import {type Edition, EDITION_LABELS, EDITIONS} from '@/models/world';
 
 const EDITION_DETAILS = {
-  java: {icon: Monitor, platforms: 'Windows, Mac and Linux'},
-  bedrock: {icon: Gamepad2, platforms: 'Consoles, phones and Windows'},
+  java: {icon: Monitor, platforms: 'Windows, Mac, Linux'},
+  bedrock: {icon: Gamepad2, platforms: 'Consoles, phones, Windows'},
 };
 
 export function EditionField({

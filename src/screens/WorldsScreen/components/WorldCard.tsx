@@ -4,7 +4,7 @@ import {AppText} from '@/components/AppText';
 import {WorldThumbnail} from '@/components/artwork/WorldThumbnail';
 import {Badge} from '@/components/Badge';
 import {IconButton} from '@/components/IconButton';
-import {Column, Row} from '@/components/Stack';
+import {Column} from '@/components/Stack';
 import {formatAge} from '@/domain/format/formatAge';
 import {formatCount} from '@/domain/format/numbers';
 import type {WorldSummary} from '@/domain/worlds/summarizeWorlds';
@@ -38,12 +38,15 @@ export function WorldCard({
         onLongPress={onShowActions}>
         <WorldThumbnail worldId={world.id} size={isCompact ? 48 : 72} />
         <Column $fill $gap={2}>
-          <Row $gap={8}>
-            <AppText variant="headline" numberOfLines={2}>
+          <S.CardTitleRow $wrap>
+            <AppText
+              variant={isCompact ? 'body' : 'headline'}
+              weight="semiBold"
+              numberOfLines={2}>
               {world.name}
             </AppText>
             <Badge label={EDITION_LABELS[world.edition]} />
-          </Row>
+          </S.CardTitleRow>
           <AppText
             variant={isCompact ? 'caption' : 'secondary'}
             color="secondaryText">

@@ -15,19 +15,19 @@ export function WorldsMenuSheet(sheetProps: SheetVisibilityProps) {
       actions={[
         {
           label: 'Import',
-          description: 'From a spreadsheet, a file or a friend’s message',
+          description: 'Add locations from a file or a message',
           icon: FileDown,
           onPress: () => navigation.navigate('Import', {}),
         },
         {
           label: 'Backups',
-          description: 'Save a copy of your worlds, or restore one',
+          description: 'Save or restore your worlds',
           icon: Archive,
           onPress: () => navigation.navigate('Backups', {}),
         },
         {
           label: 'Settings',
-          description: 'Voice, vibration, low-power mode and help',
+          description: 'Voice, vibration, battery and help',
           icon: Settings,
           onPress: () => navigation.navigate('Settings'),
         },

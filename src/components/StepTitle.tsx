@@ -1,5 +1,7 @@
-import {AppText} from '@/components/AppText';
-import {Column} from '@/components/Stack';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+
+import {AppText} from './AppText';
+import {Column} from './Stack';
 
 export function StepTitle({
   title,
@@ -10,9 +12,10 @@ export function StepTitle({
   subtitle: string;
   align?: 'center';
 }) {
+  useAnnouncement(title);
   return (
     <Column $gap={2}>
-      <AppText role="heading" aria-live="polite" variant="title" align={align}>
+      <AppText role="heading" variant="title" align={align}>
         {title}
       </AppText>
       <AppText variant="secondary" color="secondaryText" align={align}>
