@@ -33,5 +33,6 @@ export function FilterSummary({
 }
 
 const Container = styled(JustifiedRow)`
+  gap: 8px;
   padding: 0 ${SCREEN_PADDING + 4}px;
 `;
