@@ -16,7 +16,7 @@ test.beforeEach(async ({page}) => {
 test('navigates to a location from its marker', async ({page}) => {
   await pressButtons(page, 'Diamond cave');
   await expect(
-    getVisibleText(page, '402 −54 −188 · 211 blocks north-east'),
+    getVisibleText(page, '402 −54 −188 · 211 blocks northeast'),
   ).toBeVisible();
 
   await pressButtons(page, 'Navigate');

@@ -5,13 +5,13 @@ export const NORTH_YAW_DEG = 180;
 /** Clockwise from north. */
 export const COMPASS_DIRECTIONS = [
   {abbreviation: 'N', name: 'north', yawDeg: NORTH_YAW_DEG},
-  {abbreviation: 'NE', name: 'north-east', yawDeg: 225},
+  {abbreviation: 'NE', name: 'northeast', yawDeg: 225},
   {abbreviation: 'E', name: 'east', yawDeg: 270},
-  {abbreviation: 'SE', name: 'south-east', yawDeg: 315},
+  {abbreviation: 'SE', name: 'southeast', yawDeg: 315},
   {abbreviation: 'S', name: 'south', yawDeg: 0},
-  {abbreviation: 'SW', name: 'south-west', yawDeg: 45},
+  {abbreviation: 'SW', name: 'southwest', yawDeg: 45},
   {abbreviation: 'W', name: 'west', yawDeg: 90},
-  {abbreviation: 'NW', name: 'north-west', yawDeg: 135},
+  {abbreviation: 'NW', name: 'northwest', yawDeg: 135},
 ] as const;
 
 type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];

@@ -2,10 +2,12 @@ import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
 import {TIMESTAMP} from '../../../test/builders';
+import {scanText} from '../../../test/captureActions';
 import {enterPosition, openGuide} from '../../../test/guideActions';
 import {getStoredDatabase, restartApp} from '../../../test/renderApp';
 import {
   advanceTime,
+  enterText,
   pressButton,
   pressControl,
 } from '../../../test/userActions';
@@ -42,7 +44,7 @@ describe('directions', () => {
     await openGuide({player: {x: 10, z: 10}, target: {x: 310, z: -390}});
 
     expect(
-      screen.getByText('North-east · X up 300 · Z down 400'),
+      screen.getByText('Northeast · X up 300 · Z down 400'),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('−143.1 facing to hold')).toBeOnTheScreen();
   });
@@ -261,6 +263,32 @@ describe('unfinished trip', () => {
     await restartApp(services);
 
     expect(screen.queryByText('Continue to Home')).toBeNull();
+  });
+});
+
+describe('Scan', () => {
+  test('updates the guide with the scanned position', async () => {
+    const services = await openGuide();
+    await pressButton('Scan');
+
+    await scanText(services, 'Position: 0, 64, 30');
+    await pressButton('Set as my position');
+
+    expect(screen.getByLabelText('70 blocks')).toBeOnTheScreen();
+  });
+
+  test('a guide under a second guide does not arrive', async () => {
+    const services = await openGuide();
+    await pressButton('Scan');
+    await scanText(services, 'Position: 500, 64, 500');
+    await pressButton('Save as location');
+    await enterText('Name', 'Cave');
+    await pressButton('Save');
+    await pressButton('Navigate');
+
+    await enterPosition({Z: '100'});
+
+    expect(services.vibrator.triggerVibration).not.toHaveBeenCalled();
   });
 });
 

@@ -33,7 +33,7 @@ test.each([
 });
 
 test('capitalizes the direction name', () => {
-  expect(formatDirectionName(216.87)).toBe('North-east');
+  expect(formatDirectionName(216.87)).toBe('Northeast');
 });
 
 test('states the change on each axis', () => {

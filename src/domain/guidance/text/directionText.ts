@@ -35,7 +35,7 @@ export function formatFacing(yawDeg: number): string {
   return `${getCompassDirection(yawDeg).abbreviation} ${yawText}°`;
 }
 
-/** Returns "North-east". */
+/** Returns "Northeast". */
 export function formatDirectionName(yawDeg: number): string {
   const {name} = getCompassDirection(yawDeg);
   return name.charAt(0).toUpperCase() + name.slice(1);

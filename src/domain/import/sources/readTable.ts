@@ -32,7 +32,7 @@ function decodeText(bytes: Uint8Array): string {
   if (isWorkbook) {
     throw new ImportRefusedError(
       'spreadsheet',
-      'Wayblock can’t open .xlsx or other workbook files. In your spreadsheet app, export the sheet as CSV, then pick that file.',
+      'Wayblock can’t open .xlsx or other workbook files. In your spreadsheet app, export the sheet as CSV, then choose that file.',
     );
   }
   const text = legacyHookDecode(bytes, 'utf-8');
