@@ -2,10 +2,10 @@ import {useAtomValue} from 'jotai';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 
 import {locationsAtom, portalLinksAtom, settingsAtom} from '@/atoms/database';
-import {EmptyState} from '@/components/EmptyState';
-import {IconCircle} from '@/components/IconCircle';
+import {Button} from '@/components/Button';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
+import {StatusView} from '@/components/StatusView';
 import {findLocation} from '@/domain/locations/getLocationDetails';
 import {getPortalPairs} from '@/domain/locations/getPortalPairs';
 import {useFocusedAtomValue} from '@/hooks/useFocusedAtomValue';
@@ -21,7 +21,7 @@ function getTripKey(target: Location, portalPairs: PortalPair[]): string {
   return [target, ...portals].map(({id, updatedAt}) => id + updatedAt).join();
 }
 
-export function NavigateScreen({route}: ScreenProps<'Navigate'>) {
+export function NavigateScreen({navigation, route}: ScreenProps<'Navigate'>) {
   const locations = useFocusedAtomValue(locationsAtom);
   const portalLinks = useFocusedAtomValue(portalLinksAtom);
   const {lowPower} = useAtomValue(settingsAtom);
@@ -31,10 +31,12 @@ export function NavigateScreen({route}: ScreenProps<'Navigate'>) {
     return (
       <ScreenLayout>
         <ScreenHeader exitButton="close" />
-        <EmptyState
-          artwork={<IconCircle icon={MapPinOff} tone="neutral" size={72} />}
+        <StatusView
+          icon={MapPinOff}
+          tone="neutral"
           title="This trip has ended"
-          message="Its location was deleted. Close the guide to pick another."
+          message="Its location was deleted."
+          footer={<Button label="Done" onPress={navigation.goBack} />}
         />
       </ScreenLayout>
     );

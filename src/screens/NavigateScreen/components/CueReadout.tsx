@@ -1,14 +1,11 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import styled from 'styled-components/native';
 
 import {AppText} from '@/components/AppText';
 import {Row} from '@/components/Stack';
 import {formatCount, formatInteger} from '@/domain/format/numbers';
 import type {ActiveGuidance} from '@/domain/guidance/guidance';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import type {TextVariant} from '@/theme/typography';
-
-const NON_BREAKING_HYPHEN = '\u2011';
 
 /** Returns the largest variant at which distanceText fits beside the compass. */
 function getCompactDistanceVariant(distanceText: string): TextVariant {
@@ -32,12 +29,8 @@ export function CueReadout({guidance, isCompact}: CueReadoutProps) {
   const distanceText = formatInteger(guidance.legDistance);
   const isLive = guidance.trackingStatus !== 'off';
 
-  useEffect(() => {
-    // A live cue changes twice a second, so the rate-limited spoken cues replace it.
-    if (!isLive) {
-      AccessibilityInfo.announceForAccessibility(cueText);
-    }
-  }, [cueText, isLive]);
+  // A live cue changes twice a second, so the rate-limited spoken cues replace it.
+  useAnnouncement(isLive ? undefined : cueText);
 
   return (
     <Container>
@@ -45,7 +38,7 @@ export function CueReadout({guidance, isCompact}: CueReadoutProps) {
         role="heading"
         variant={isCompact ? 'title' : 'largeTitle'}
         align="center">
-        {cueText.replace('-', NON_BREAKING_HYPHEN)}
+        {cueText}
       </AppText>
       {portalStep ? (
         <AppText variant="secondary" color="secondaryText" align="center">

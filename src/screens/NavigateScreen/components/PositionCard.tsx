@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,6 +7,7 @@ import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {IconCircle} from '@/components/IconCircle';
 import {Column} from '@/components/Stack';
+import {formatDate, formatTime} from '@/domain/format/dates';
 import {
   formatCoordinates,
   formatSpacedCoordinates,
@@ -24,6 +24,12 @@ import {TrackingBadge} from './TrackingBadge';
 interface PositionCardProps {
   guidance: Guidance;
   isLowPower: boolean;
+}
+
+/** Replaces the ticking age in low-power mode: today's time, or an earlier date. */
+function formatUpdateTime(updatedAt: number): string {
+  const dateText = formatDate(updatedAt);
+  return dateText === formatDate(Date.now()) ? formatTime(updatedAt) : dateText;
 }
 
 function PositionSummary({
@@ -56,9 +62,7 @@ function PositionSummary({
         color={isPoseStale ? 'warning' : 'secondaryText'}>
         {`${DIMENSION_LABELS[pose.dimension]} · ${facingText}`}
         {isLowPower ? (
-          dayjs(poseUpdatedAt).format(
-            isPoseStale ? 'D MMM, HH:mm' : '[at] HH:mm',
-          )
+          formatUpdateTime(poseUpdatedAt)
         ) : (
           <PositionAge updatedAt={poseUpdatedAt} />
         )}
@@ -83,7 +87,7 @@ export function PositionCard({
         aria-label="Aim camera"
         accessibilityHint={accessibilityHint}
         onPress={onAimCamera}>
-        {/* LiveCamera draws its thumbnail over this space. */}
+        {/* ShrinkingPreview draws its thumbnail over this space. */}
         <View style={S.CAMERA_THUMBNAIL_SIZE} />
         <PositionSummary {...summaryProps} />
         <TrackingBadge status={trackingStatus} />

@@ -42,13 +42,15 @@ export function RouteOptions({
 }
 
 const Container = styled(Row)`
+  margin-bottom: 4px;
   align-items: stretch;
 `;
 
 const Option = styled(Touchable)<{$isSelected: boolean}>`
   flex-grow: 1;
   flex-basis: 40%;
-  padding: 8px 10px;
+  padding: 8px;
+  justify-content: flex-end;
   border-radius: ${RADII.field}px;
   border-width: 2px;
   border-color: ${({theme, $isSelected}) => ($isSelected ? theme.colors.primary : theme.colors.fill)};

@@ -7,6 +7,7 @@ import styled from 'styled-components/native';
 
 import {AppText} from '@/components/AppText';
 import type {ActiveGuidance, Guidance} from '@/domain/guidance/guidance';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import type {GuideTheme} from '@/theme/guideThemes';
 
@@ -30,6 +31,8 @@ interface StatusPanelProps {
 /** Every state without directions, including the arrival. */
 export function StatusPanel({guidance, theme}: StatusPanelProps) {
   const isCompact = useIsCompactScreen();
+  // The arrival is announced by its spoken cue.
+  useAnnouncement(guidance.kind === 'arrived' ? undefined : guidance.title);
   return (
     <GuideBody>
       <EmblemArea>

@@ -1,12 +1,11 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useStore} from 'jotai';
-import {useCallback, useEffect, useRef} from 'react';
+import {useSetAtom} from 'jotai';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 
-import {playerPositionsAtom} from '@/atoms/database';
 import {savePlayerPositionAtom} from '@/atoms/playerPosition';
 import type {TripState} from '@/domain/guidance/trip';
-import {findPlayerPosition} from '@/domain/worlds/findPlayerPosition';
+import {usePlayerPosition} from '@/hooks/usePlayerPosition';
 import type {PlayerPosition} from '@/models/playerPosition';
 
 import {useFocusedInterval} from './useFocusedInterval';
@@ -16,35 +15,52 @@ const LIVE_SAVE_INTERVAL_MS = 5000;
 
 /**
  * Keeps the trip's pose and the stored position equal. A position stored by
- * Scan or the position editor becomes an event. The trip's own positions are
- * stored at once, or during live tracking at an interval and on leaving.
+ * Scan or the position editor becomes an event once the screen is focused. The
+ * trip's own positions are stored at once, or during live tracking at an
+ * interval and on leaving.
  */
 export function usePositionSync(
   worldId: string,
   trip: TripState,
   dispatchAction: DispatchTripAction,
 ): void {
-  const store = useStore();
-  const tripPositionRef = useRef<PlayerPosition | null>(null);
-  const hasUnsavedPositionRef = useRef(false);
+  const storedPosition = usePlayerPosition(worldId);
+  const savePlayerPosition = useSetAtom(savePlayerPositionAtom);
+  const [appliedPositions] = useState(
+    () => new WeakSet(storedPosition ? [storedPosition] : []),
+  );
+  const unsavedPositionRef = useRef<PlayerPosition | null>(null);
   const {pose, poseUpdatedAt, hasPositionUpdate} = trip;
   const isLive = trip.tracker !== null;
 
-  const savePosition = useCallback(() => {
-    if (tripPositionRef.current && hasUnsavedPositionRef.current) {
-      hasUnsavedPositionRef.current = false;
-      store.set(savePlayerPositionAtom, tripPositionRef.current);
+  useEffect(() => {
+    if (storedPosition && !appliedPositions.has(storedPosition)) {
+      appliedPositions.add(storedPosition);
+      const {x, y, z, dimension, facingDeg, updatedAt} = storedPosition;
+      dispatchAction(
+        {
+          type: 'position-set',
+          source: 'manual',
+          pose: {x, y, z, dimension, facingDeg},
+        },
+        Date.parse(updatedAt),
+      );
     }
-  }, [store]);
+  }, [storedPosition, appliedPositions, dispatchAction]);
+
+  const savePosition = useCallback(() => {
+    const position = unsavedPositionRef.current;
+    if (position) {
+      unsavedPositionRef.current = null;
+      appliedPositions.add(position);
+      savePlayerPosition(position);
+    }
+  }, [appliedPositions, savePlayerPosition]);
 
   useEffect(() => {
     if (pose && hasPositionUpdate) {
-      tripPositionRef.current = {
-        ...pose,
-        worldId,
-        updatedAt: new Date(poseUpdatedAt).toISOString(),
-      };
-      hasUnsavedPositionRef.current = true;
+      const updatedAt = new Date(poseUpdatedAt).toISOString();
+      unsavedPositionRef.current = {...pose, worldId, updatedAt};
     }
     if (!isLive) {
       savePosition();
@@ -61,24 +77,5 @@ export function usePositionSync(
         savePosition();
       };
     }, [savePosition]),
-  );
-
-  useEffect(
-    () =>
-      store.sub(playerPositionsAtom, () => {
-        const stored = findPlayerPosition(
-          store.get(playerPositionsAtom),
-          worldId,
-        );
-        if (stored && stored !== tripPositionRef.current) {
-          const {x, y, z, dimension, facingDeg} = stored;
-          dispatchAction({
-            type: 'position-set',
-            source: 'manual',
-            pose: {x, y, z, dimension, facingDeg},
-          });
-        }
-      }),
-    [store, worldId, dispatchAction],
   );
 }

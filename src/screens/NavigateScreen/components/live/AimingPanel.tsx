@@ -2,19 +2,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
-import styled from 'styled-components/native';
 
 import {Button} from '@/components/Button';
+import {CapturePanel} from '@/components/capture/CapturePanel';
 import {DimensionControl} from '@/components/DimensionControl';
 import {Notice} from '@/components/Notice';
 import {ShowCoordinatesSteps} from '@/components/ShowCoordinatesSteps';
 import {formatCoordinates} from '@/domain/format/numbers';
-import {useBottomPadding} from '@/hooks/useBottomPadding';
 import type {CoordinateReading} from '@/models/coordinateReading';
 import {DEFAULT_Y} from '@/models/coordinates';
 import type {Dimension} from '@/models/dimension';
 import type {Edition} from '@/models/world';
-import {RADII, SCREEN_PADDING} from '@/theme/metrics';
 
 /** The result of the latest capture. Null when it had no coordinates. */
 export type AimingResult = CoordinateReading | null | 'failed';
@@ -56,23 +54,13 @@ export function AimingPanel({
   result,
   onStart,
 }: AimingPanelProps) {
-  const paddingBottom = useBottomPadding();
   const [dimension, setDimension] = useState(initialDimension);
   return (
-    <Container style={{paddingBottom}}>
+    <CapturePanel
+      footer={<Button label="Start" onPress={() => onStart(dimension)} />}>
       <AimingStatus result={result} />
       <ShowCoordinatesSteps edition={edition} />
       <DimensionControl value={dimension} onChange={setDimension} />
-      <Button label="Start" onPress={() => onStart(dimension)} />
-    </Container>
+    </CapturePanel>
   );
 }
-
-const Container = styled.View`
-  margin-top: auto;
-  padding: ${SCREEN_PADDING}px;
-  gap: 12px;
-  border-top-left-radius: ${RADII.sheet}px;
-  border-top-right-radius: ${RADII.sheet}px;
-  background-color: ${({theme}) => theme.colors.surface};
-`;

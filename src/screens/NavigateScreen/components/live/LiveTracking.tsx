@@ -8,6 +8,7 @@ import {CameraGate} from '@/components/camera/CameraGate';
 import {FramingOverlay} from '@/components/camera/FramingOverlay';
 import {useCameraFraming} from '@/components/camera/useCameraFraming';
 import {ScreenHeader} from '@/components/ScreenHeader';
+import {Spacer} from '@/components/Stack';
 import type {TripState} from '@/domain/guidance/trip';
 import {useCaptureRecognition} from '@/hooks/useCaptureRecognition';
 import {useIsCameraActive} from '@/hooks/useIsCameraActive';
@@ -100,6 +101,7 @@ export function LiveTracking({
               framing={framing}
               isFound={result !== null && result !== 'failed'}
             />
+            <Spacer />
             <AimingPanel
               edition={trip.config.edition}
               initialDimension={trip.pose?.dimension ?? 'overworld'}
