@@ -16,7 +16,7 @@ import {TextButton} from './TextButton';
 
 const AXES = ['x', 'y', 'z'] as const;
 /** The width of an input's axis label, ± key and border. */
-const INPUT_CHROME_WIDTH = 60;
+const INPUT_CHROME_WIDTH = 54;
 const DIGIT_WIDTH = 10.2;
 const MIN_DIGIT_COUNT = 3;
 const MULTIPLE_NUMBERS_PATTERN = /\d\D*[\s/:]\D*\d|,.+,/;

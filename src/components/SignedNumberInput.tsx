@@ -8,7 +8,7 @@ import {AppText} from './AppText';
 import {Frame, Input} from './TextField.style';
 import {Touchable} from './Touchable';
 
-const SIGN_KEY_WIDTH = 34;
+const SIGN_KEY_WIDTH = 30;
 
 interface SignedNumberInputProps {
   label: string;
@@ -42,7 +42,7 @@ export function SignedNumberInput({
       />
       <SignKey
         aria-label={`Change the sign of ${label}`}
-        hitSlop={(MIN_TOUCH_SIZE - SIGN_KEY_WIDTH) / 2}
+        hitSlop={{left: MIN_TOUCH_SIZE - SIGN_KEY_WIDTH}}
         onPress={() => inputProps.onChangeText(toggleSign(inputProps.value))}>
         <SignKeyFace>
           <AppText variant="secondary" weight="semiBold" color="secondaryText">
@@ -56,18 +56,18 @@ export function SignedNumberInput({
 
 const Prefix = styled(AppText)`
   flex-shrink: 0;
-  margin-left: 10px;
+  margin-left: 8px;
 `;
 
 const NumberInput = styled(Input)`
-  padding: 12px 0 12px 5px;
+  padding: 12px 0 12px 4px;
   font-family: ${FONTS.semiBold};
 `;
 
 const SignKey = styled(Touchable)`
   width: ${SIGN_KEY_WIDTH}px;
   height: ${MIN_TOUCH_SIZE}px;
-  padding: 6px 6px 6px 2px;
+  padding: 6px 5px 6px 1px;
 `;
 
 const SignKeyFace = styled.View`

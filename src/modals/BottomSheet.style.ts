@@ -29,8 +29,6 @@ export const Panel = styled(Animated.View)<{$isFullHeight?: boolean}>`
   border-top-left-radius: ${RADII.sheet}px;
   border-top-right-radius: ${RADII.sheet}px;
   background-color: ${({theme}) => theme.colors.surface};
-  box-shadow: 0 -2px 16px rgba(0, 0, 0, 0.12);
-  elevation: 8;
 `;
 
 export const Handle = styled.View`

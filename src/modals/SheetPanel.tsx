@@ -14,6 +14,7 @@ import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
+import {SHADOWS} from '@/theme/shadows';
 
 import * as S from './BottomSheet.style';
 
@@ -70,7 +71,7 @@ export function SheetPanel({
       aria-label={title}
       onLayout={onLayout}
       $isFullHeight={isFullHeight}
-      style={[{marginTop, paddingBottom}, dragStyle]}>
+      style={[SHADOWS.sheet, {marginTop, paddingBottom}, dragStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <S.Handle />

@@ -62,8 +62,8 @@ export function CandidateList({
         ))}
         {matches.length === 0 && (
           <AppText variant="secondary" color="secondaryText">
-            No saved {dimensionLabel} portal found. Create the partner now and
-            build it later.
+            No {dimensionLabel} portal found. Create the partner now and build
+            it later.
           </AppText>
         )}
       </Column>

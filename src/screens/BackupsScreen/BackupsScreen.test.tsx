@@ -222,6 +222,16 @@ describe('restoring', () => {
     expectText('1 location added, 1 replaced.');
   });
 
+  test('Merge says when it changes no location', async () => {
+    await openBackups();
+    await offerDocument(services, await createBackupText(services));
+    await pressButton('Restore');
+
+    await pressButton('Merge');
+
+    expectText(/^No locations will be added or replaced/);
+  });
+
   test('Add as new world reports the name that it gave', async () => {
     await openContents(WORLD_ID);
 

@@ -67,7 +67,10 @@ export function ImportScreen({route}: ScreenProps<'Import'>) {
       ) : (
         <ImportProgress title={flow.progressTitle} />
       )}
-      <DiscardSheet {...discardGuard.sheetProps} />
+      <DiscardSheet
+        {...discardGuard.sheetProps}
+        message="The text you typed or pasted hasn’t been imported. Only that text is lost."
+      />
     </ScreenLayout>
   );
 }

@@ -75,6 +75,14 @@ describe('fields', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('says when the player is at the location', async () => {
+    const playerPositions = [buildPlayerPosition({x: 136, z: -328})];
+
+    await openDetail('Home portal', {...PORTAL_WORLD, playerPositions});
+
+    expect(screen.getByText(/You’re here/)).toBeOnTheScreen();
+  });
+
   test('offers the form for a location without notes or tags', async () => {
     await openDetail('Swamp portal');
 

@@ -1,24 +1,17 @@
-import {useMemo} from 'react';
-
-import {locationCollectionsAtom} from '@/atoms/locations';
+import {locationsAtom} from '@/atoms/database';
 import {formatCount} from '@/domain/format/numbers';
-import {createDistanceCalculator} from '@/domain/guidance/createDistanceCalculator';
-import {getPortalPairs} from '@/domain/locations/getPortalPairs';
+import {useDistanceCalculator} from '@/hooks/useDistanceCalculator';
 import {useFocusedAtomValue} from '@/hooks/useFocusedAtomValue';
 import {usePlayerPosition} from '@/hooks/usePlayerPosition';
 import type {Location} from '@/models/location';
 
 /** Returns "244 blocks away", or null without a player position or a route. */
 export function useDistanceText(location: Location): string | null {
-  const collections = useFocusedAtomValue(locationCollectionsAtom);
+  const locations = useFocusedAtomValue(locationsAtom);
   const position = usePlayerPosition(location.worldId);
-  const portalPairs = useMemo(
-    () => getPortalPairs(collections, location.worldId),
-    [collections, location.worldId],
-  );
-  const result =
-    position && createDistanceCalculator(position, portalPairs)(location);
-  if (result === null) {
+  const calculateDistance = useDistanceCalculator(locations, position);
+  const result = calculateDistance?.(location);
+  if (!result) {
     return null;
   }
   if (result.distance === 0 && !result.isViaPortal) {

@@ -50,5 +50,4 @@ export const FloatingButton = styled(Touchable)`
   gap: 8px;
   border-radius: ${BUTTON_HEIGHT / 2}px;
   background-color: ${({theme}) => theme.colors.primary};
-  box-shadow: 0 4px 12px rgba(0, 0, 0, 0.25);
 `;

@@ -9,11 +9,10 @@ import {
   searchLocations,
 } from '@/domain/locations/searchLocations';
 import {sortLocations, type SortOrder} from '@/domain/locations/sortLocations';
+import {useDistanceCalculator} from '@/hooks/useDistanceCalculator';
 import {useLocationFilter} from '@/hooks/useLocationFilter';
 import {useWorldLocations} from '@/hooks/useWorldLocations';
 import type {PlayerPosition} from '@/models/playerPosition';
-
-import {useDistanceCalculator} from './useDistanceCalculator';
 
 /** Sorts, filters and then searches, so that a keystroke repeats only the last step. */
 export function useLocationList(

@@ -4,18 +4,10 @@ import styled from 'styled-components/native';
 import type {Dimension} from '@/models/dimension';
 import {getMapColors} from '@/theme/mapColors';
 import {MIN_TOUCH_SIZE, RADII, SCREEN_PADDING} from '@/theme/metrics';
+import {SHADOWS} from '@/theme/shadows';
 
 /** The title row and the filter chips, which cover the top of the map. */
 export const HEADER_HEIGHT = 92;
-
-export const Layer = styled.View`
-  position: absolute;
-  top: 0;
-  right: 0;
-  bottom: 0;
-  left: 0;
-  overflow: hidden;
-`;
 
 /** Positions controls above the map without intercepting its gestures. */
 const PassThrough = styled.View.attrs({pointerEvents: 'box-none'})``;
@@ -34,12 +26,11 @@ export const BottomControls = styled(PassThrough)`
   gap: 8px;
 `;
 
-export const FloatingCard = styled.View`
+export const FloatingCard = styled.View.attrs({style: SHADOWS.card})`
   border-radius: ${RADII.field}px;
   background-color: ${({theme}) => theme.colors.surface};
   border-width: ${({theme}) => (theme.isDark ? 1 : 0)}px;
   border-color: ${({theme}) => theme.colors.border};
-  box-shadow: 0 2px 8px rgba(0, 0, 0, 0.14);
 `;
 
 export const SummaryCard = styled(FloatingCard)`

@@ -59,6 +59,15 @@ test('the delete confirmation counts what it removes', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the delete confirmation of an empty world lists no counts', async () => {
+  await renderApp(buildDatabase());
+
+  await pressButton('Actions for Survival');
+  await pressButton('Delete');
+
+  expect(screen.getByText(/^This world has no locations/)).toBeOnTheScreen();
+});
+
 test('deletes a world after confirmation', async () => {
   const services = await renderApp(buildDatabase());
 

@@ -29,7 +29,7 @@ export function LocationsMenuSheet({
         },
         {
           label: 'Settings',
-          description: 'Voice, vibration, low-power mode and help',
+          description: 'Voice, vibration, battery and help',
           icon: Settings,
           onPress: () => navigation.navigate('Settings'),
         },

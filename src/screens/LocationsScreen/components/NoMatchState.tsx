@@ -1,7 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 
-import {EmptyState} from '@/components/EmptyState';
-import {IconCircle} from '@/components/IconCircle';
+import {StatusView} from '@/components/StatusView';
 import {TextButton} from '@/components/TextButton';
 import {EMPTY_FILTER} from '@/domain/locations/filterLocations';
 
@@ -14,11 +13,12 @@ export function NoMatchState({list}: {list: LocationListState}) {
   }
 
   return (
-    <EmptyState
-      artwork={<IconCircle icon={SearchX} tone="neutral" size={72} />}
+    <StatusView
+      icon={SearchX}
+      tone="neutral"
       title="No locations match"
       message="Try another word or fewer filters.">
       <TextButton label="Show all locations" onPress={showAllLocations} />
-    </EmptyState>
+    </StatusView>
   );
 }

@@ -1,8 +1,8 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 
 import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
 import {CategoryIcon} from '@/components/CategoryIcon';
-import {Row} from '@/components/Stack';
 import {formatCoordinates} from '@/domain/format/numbers';
 import {formatRelativePosition} from '@/domain/map/formatRelativePosition';
 import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
@@ -55,20 +55,18 @@ export function LocationSheet({
       }
       onClose={onClose}
       onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
-      <Row $gap={8}>
+      <ButtonRow>
         <Button
           label="Details"
           variant="secondary"
-          isFlexible
           onPress={() => openScreen('LocationDetail')}
         />
         <Button
           label="Navigate"
           icon={Navigation}
-          isFlexible
           onPress={() => openScreen('Navigate')}
         />
-      </Row>
+      </ButtonRow>
     </BottomSheet>
   );
 }

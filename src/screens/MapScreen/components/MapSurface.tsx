@@ -1,5 +1,6 @@
 import {GestureDetector} from 'react-native-gesture-handler';
 
+import {AbsoluteFill} from '@/components/Stack';
 import type {Cluster} from '@/domain/map/clusterLocations';
 import {findNearestPoint} from '@/domain/map/findNearestPoint';
 import {clusterContent, type MapContent} from '@/domain/map/mapContent';
@@ -8,7 +9,6 @@ import type {HorizontalPoint} from '@/models/coordinates';
 
 import {AccessibleMarkers} from './AccessibleMarkers';
 import {MapCanvas} from './MapCanvas';
-import * as S from '../MapScreen.style';
 import type {MapCamera} from '../useMapCamera';
 import {useMapGestures} from '../useMapGestures';
 
@@ -42,9 +42,9 @@ export function MapSurface({
 
   const gesture = useMapGestures(camera, {onTap: handleTap, onLongPress});
   return (
-    <S.Layer testID="map" onLayout={camera.handleLayout}>
+    <AbsoluteFill testID="map" onLayout={camera.handleLayout}>
       <GestureDetector gesture={gesture}>
-        <S.Layer collapsable={false}>
+        <AbsoluteFill collapsable={false}>
           <MapCanvas content={content} camera={camera} />
           <AccessibleMarkers
             clusters={visibleClusters}
@@ -52,8 +52,8 @@ export function MapSurface({
             player={content.player}
             onActivate={onPress}
           />
-        </S.Layer>
+        </AbsoluteFill>
       </GestureDetector>
-    </S.Layer>
+    </AbsoluteFill>
   );
 }

@@ -6,9 +6,10 @@ import {
   type DistanceCalculator,
 } from '@/domain/guidance/createDistanceCalculator';
 import {getPortalPairs} from '@/domain/locations/getPortalPairs';
-import {useFocusedAtomValue} from '@/hooks/useFocusedAtomValue';
 import type {Location} from '@/models/location';
 import type {PlayerPosition} from '@/models/playerPosition';
+
+import {useFocusedAtomValue} from './useFocusedAtomValue';
 
 /** Returns null while position is null. */
 export function useDistanceCalculator(
