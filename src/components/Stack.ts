@@ -7,7 +7,7 @@ interface StackProps {
 }
 
 export const Column = styled.View<StackProps>`
-  gap: ${({$gap = 0}) => $gap}px;
+  ${({$gap}) => $gap !== undefined && `gap: ${$gap}px;`}
   ${({$fill}) => $fill && 'flex: 1;'}
 `;
 

@@ -4,7 +4,8 @@ import styled from 'styled-components/native';
 import type {Dimension} from '@/models/dimension';
 import {getMapColors} from '@/theme/mapColors';
 import {MIN_TOUCH_SIZE, RADII, SCREEN_PADDING} from '@/theme/metrics';
-import {SHADOWS} from '@/theme/shadows';
+
+import {ShadowView} from './components/ShadowView';
 
 /** The title row and the filter chips, which cover the top of the map. */
 export const HEADER_HEIGHT = 92;
@@ -26,7 +27,7 @@ export const BottomControls = styled(PassThrough)`
   gap: 8px;
 `;
 
-export const FloatingCard = styled.View.attrs({style: SHADOWS.card})`
+export const FloatingCard = styled(ShadowView)`
   border-radius: ${RADII.field}px;
   background-color: ${({theme}) => theme.colors.surface};
   border-width: ${({theme}) => (theme.isDark ? 1 : 0)}px;

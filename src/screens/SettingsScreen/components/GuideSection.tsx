@@ -34,7 +34,7 @@ export function GuideSection({settings, onChange}: GuideSectionProps) {
         <SwitchRow
           icon={BatteryLow}
           title="Low-power mode"
-          subtitle="No animation. Dims after 30 seconds."
+          subtitle="No animation, dims after 30 seconds"
           value={settings.lowPower}
           onChange={lowPower => onChange({lowPower})}
         />
