@@ -11,6 +11,7 @@ import {
 import {importLocationsAtom} from '@/atoms/importLocations';
 import {saveLocationAtom, setPortalPartnerAtom} from '@/atoms/locations';
 import {savePlayerPositionAtom} from '@/atoms/playerPosition';
+import {MAINTENANCE_DELAY_MS} from '@/atoms/startStorageMaintenance';
 import {recordArrivalAtom, saveActiveTripAtom} from '@/atoms/trip';
 import {deleteWorldAtom} from '@/atoms/worlds';
 import {createStoredTrip} from '@/domain/guidance/createStoredTrip';
@@ -69,13 +70,6 @@ export async function finishMaintenance({store}) {
   await waitForMaintenance();
 }
 
-export async function createBackupTexts(services, worldId) {
-  return {
-    full: await createBackupText(services),
-    world: await createBackupText(services, worldId),
-  };
-}
-
 /** These are skipped while no location exists. */
 const LOCATION_ACTIONS = {
   addLocation: (device, {worldId}, input) =>
@@ -106,7 +100,10 @@ const LOCATION_ACTIONS = {
     store.set(savePlayerPositionAtom, {...pose, worldId, updatedAt});
   },
   async writeBackups(device, {worldId}) {
-    device.backupTexts = await createBackupTexts(device.services, worldId);
+    device.backupTexts = {
+      full: await createBackupText(device.services),
+      world: await createBackupText(device.services, worldId),
+    };
   },
 };
 
@@ -118,7 +115,6 @@ const DEVICE_ACTIONS = {
     restoreBackup(device, device.backupTexts.full, 'merge'),
   addWorld: device =>
     restoreBackup(device, device.backupTexts.world, 'addWorld'),
-  waitForMaintenance,
   finishMaintenance,
   async restartApp(device) {
     device.store = await launchStore(device.services);
@@ -129,23 +125,33 @@ const DEVICE_ACTIONS = {
   },
 };
 
-export const actionArbitrary = fc.record({
-  name: fc.constantFrom(
-    ...Object.keys(LOCATION_ACTIONS),
-    ...Object.keys(DEVICE_ACTIONS),
-  ),
-  index: fc.nat(9),
-  partnerIndex: fc.nat(9),
-  partnerType: fc.constantFrom('none', 'new', 'existing'),
-  fields: fieldsArbitrary,
-  tagLabels: fc.subarray(['mining', 'MINING', 'décor']),
-});
+function createActionArbitrary(names) {
+  return fc.record({
+    name: fc.constantFrom(...names),
+    // Merge compares timestamps, so the clock always advances.
+    delayMs: fc.constantFrom(1, MAINTENANCE_DELAY_MS),
+    index: fc.nat(9),
+    partnerIndex: fc.nat(9),
+    partnerType: fc.constantFrom('none', 'new', 'existing'),
+    fields: fieldsArbitrary,
+    tagLabels: fc.subarray(['mining', 'MINING', 'décor']),
+  });
+}
+
+/** Each sequence uses only some kinds of action, so that they interact often. */
+export const actionSequenceArbitrary = fc
+  .subarray(Object.keys({...LOCATION_ACTIONS, ...DEVICE_ACTIONS}), {
+    minLength: 6,
+    maxLength: 10,
+  })
+  .chain(names =>
+    fc.array(createActionArbitrary(names), {maxLength: 40, size: 'max'}),
+  );
 
 export async function runAction(device, action) {
-  const {name, index, partnerIndex, partnerType} = action;
+  const {name, delayMs, index, partnerIndex, partnerType} = action;
   const {locations} = device.store.get(databaseAtom);
-  // Merge compares timestamps, so each action has its own.
-  await jest.advanceTimersByTimeAsync(1);
+  await jest.advanceTimersByTimeAsync(delayMs);
   if (name in DEVICE_ACTIONS) {
     await DEVICE_ACTIONS[name](device);
   } else if (locations.length > 0) {
