@@ -10,7 +10,7 @@ import {
   updateCameraSettings,
   useCameraSettings,
 } from './cameraSettings';
-import {createGameSession, type GameSession} from './createGameSession';
+import {createGameSession} from './createGameSession';
 import {CAPTURE_PATH_PREFIX, GamePreview} from './GamePreview';
 import {createRandom} from '../../test/createRandom';
 import {createNoisyRecognizer} from '../../test/simulator/recognitionErrors';
@@ -18,10 +18,7 @@ import {createNoisyRecognizer} from '../../test/simulator/recognitionErrors';
 declare global {
   interface Window {
     /** The controls, for scripts. The panel is hidden in a phone-sized window. */
-    previewCamera: {
-      updateSettings: typeof updateCameraSettings;
-      setPose: GameSession['setPose'];
-    };
+    previewCamera: {updateSettings: typeof updateCameraSettings};
   }
 }
 
@@ -63,10 +60,7 @@ export function createPreviewCamera(
 ): {camera: Camera; textRecognizer: TextRecognizer} {
   const session = createGameSession(keyValueStore);
   createRoot(controlsElement).render(<CameraControls session={session} />);
-  window.previewCamera = {
-    updateSettings: updateCameraSettings,
-    setPose: session.setPose,
-  };
+  window.previewCamera = {updateSettings: updateCameraSettings};
   return {
     camera: {
       usePermission,

@@ -70,6 +70,7 @@ const Anchor = styled(KeyboardStickyView)`
 
 const Container = styled(Row)`
   padding: 0 16px;
+  border: 1px solid ${({theme}) => theme.colors.strongBorder};
   border-radius: ${RADII.button}px;
   background-color: ${({theme}) => theme.colors.border};
 `;

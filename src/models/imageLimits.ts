@@ -4,7 +4,7 @@ import type {PickedImage} from './screenshot';
 const MAX_IMAGE_MEGABYTES = 50;
 const MAX_IMAGE_MEGAPIXELS = 65;
 
-export const IMAGE_TOO_LARGE_MESSAGE = `Pick an image of up to ${MAX_IMAGE_MEGABYTES} MB and ${MAX_IMAGE_MEGAPIXELS} megapixels, or crop this one first.`;
+export const IMAGE_TOO_LARGE_MESSAGE = `Choose an image of up to ${MAX_IMAGE_MEGABYTES} MB and ${MAX_IMAGE_MEGAPIXELS} megapixels, or crop this one first.`;
 
 export function isImageTooLarge({
   width,

@@ -1,4 +1,4 @@
-/** `unconfirmed`: the platform reports that a target was selected, but not that it received the content. */
+/** `unconfirmed`: the platform does not report whether the content was delivered. */
 export type ShareOutcome = 'completed' | 'unconfirmed' | 'cancelled';
 
 export interface ShareSheet {

@@ -20,11 +20,11 @@ export const {appendFile, readdir, readFile, stat, writeFile} = fs;
 export const moveFile = fs.rename;
 export const mkdir = jest.fn(async path => mkdirSync(path, {recursive: true}));
 
-export async function exists(path) {
+async function hasPath(path) {
   return existsSync(path);
 }
 
-export function unlink(path) {
+function deletePath(path) {
   return fs.rm(path, {recursive: true});
 }
 
@@ -32,7 +32,7 @@ export function copyFile(sourcePath, destinationPath) {
   return fs.copyFile(sourcePath, destinationPath, fs.constants.COPYFILE_EXCL);
 }
 
-export async function read(path, length, position, encoding) {
+async function readRange(path, length, position, encoding) {
   const bytes = await fs.readFile(path);
   return bytes.toString(encoding, position, position + length);
 }
@@ -40,3 +40,5 @@ export async function read(path, length, position, encoding) {
 export async function getFSInfo() {
   return {totalSpace: 64_000, freeSpace: 1000};
 }
+
+export {hasPath as exists, readRange as read, deletePath as unlink};

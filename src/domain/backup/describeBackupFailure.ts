@@ -47,7 +47,7 @@ export function describeBackupFailure(failure: BackupFailure): FailureText {
     .with({kind: 'foreignFile'}, () => ({
       title: 'This isn’t a Wayblock backup',
       message:
-        'Pick a file that was saved from Backups. To add a list of locations, use Import instead.',
+        'Choose a file that was saved from Backups. To add a list of locations, use Import instead.',
     }))
     .with({kind: 'newerVersion'}, () => ({
       title: 'This backup needs a newer Wayblock',

@@ -4,7 +4,7 @@ import type {LocationTag, Tag} from '@/models/tag';
 
 import {createTagResolver} from './createTagResolver';
 
-type TagCollections = Pick<Database, 'tags' | 'locationTags'>;
+export type TagCollections = Pick<Database, 'tags' | 'locationTags'>;
 
 /** Returns the tags of one location, in the order in which they were added. */
 export function getLocationTags(

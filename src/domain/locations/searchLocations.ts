@@ -1,11 +1,10 @@
 import {foldText} from '@/domain/format/foldText';
-import type {Database} from '@/models/database';
 import type {Location} from '@/models/location';
+
+import type {TagCollections} from './locationTags';
 
 /** Each location with the folded text of its name, biome, notes and tags. */
 export type SearchIndex = {location: Location; text: string}[];
-
-type TagCollections = Pick<Database, 'tags' | 'locationTags'>;
 
 function joinLabelsByLocationId({tags, locationTags}: TagCollections) {
   const labelsByTagId = new Map(tags.map(tag => [tag.id, tag.label]));
