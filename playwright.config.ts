@@ -22,7 +22,7 @@ export default defineConfig({
   },
   webServer: {
     command: 'npm run dev',
-    url: PREVIEW_URL,
+    url: `${PREVIEW_URL}/main.js`,
     reuseExistingServer: !process.env.CI,
     timeout: 300_000,
   },

@@ -18,6 +18,7 @@ module.exports = (_env, {mode}) => ({
   devtool: false,
   stats: 'errors-warnings',
   performance: false,
+  optimization: {minimize: false},
   resolve: {
     alias: {
       '@': path.join(projectDirectory, 'src'),
