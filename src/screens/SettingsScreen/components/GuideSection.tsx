@@ -20,7 +20,7 @@ export function GuideSection({settings, onChange}: GuideSectionProps) {
         <SwitchRow
           icon={Volume2}
           title="Voice guidance"
-          subtitle="Speaks every turn"
+          subtitle="Speaks turns aloud"
           value={settings.voice}
           onChange={voice => onChange({voice})}
         />
