@@ -1,8 +1,9 @@
 import MapIcon from 'lucide-react-native/icons/map';
 
 import {Button} from '@/components/Button';
-import {Row} from '@/components/Stack';
+import {ButtonRow} from '@/components/ButtonRow';
 import type {ActiveGuidance} from '@/domain/guidance/guidance';
+import {useIsCompactScreen} from '@/hooks/useIsCompactScreen';
 import {BottomSheet, type SheetVisibilityProps} from '@/modals/BottomSheet';
 import type {Location} from '@/models/location';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
@@ -39,6 +40,7 @@ export function RouteSheet({
   onClose,
 }: RouteSheetProps) {
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactScreen();
 
   function showOnMap() {
     onClose();
@@ -54,16 +56,15 @@ export function RouteSheet({
       isVisible={isVisible}
       onClose={onClose}
       footer={
-        <Row $gap={8}>
+        <ButtonRow>
           <Button
             label="Show on map"
-            icon={MapIcon}
+            icon={isCompact ? undefined : MapIcon}
             variant="secondary"
-            isFlexible
             onPress={showOnMap}
           />
-          <Button label="Done" isFlexible onPress={onClose} />
-        </Row>
+          <Button label="Done" onPress={onClose} />
+        </ButtonRow>
       }>
       {guidance.routeOptions.length > 0 && (
         <RouteOptions
