@@ -1,5 +1,6 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 import type {Location} from '@/models/location';
@@ -31,6 +32,11 @@ export function LocationList({list, header}: LocationListProps) {
     setSwipedId(null);
   }, [query, sortOrder, filterKey]);
 
+  function handleScrollBeginDrag() {
+    Keyboard.dismiss();
+    setSwipedId(null);
+  }
+
   return (
     <FlashList
       ref={listRef}
@@ -55,9 +61,8 @@ export function LocationList({list, header}: LocationListProps) {
       ListEmptyComponentStyle={S.emptyListStyle}
       contentContainerStyle={{paddingHorizontal: SCREEN_PADDING, paddingBottom}}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={() => setSwipedId(null)}
+      onScrollBeginDrag={handleScrollBeginDrag}
     />
   );
 }
