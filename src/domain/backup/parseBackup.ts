@@ -13,6 +13,8 @@ import {validateReferences} from './validateReferences';
 
 const formatSchema = z.object({format: z.literal(BACKUP_FORMAT)});
 const newerVersionSchema = z.object({version: z.number().gt(BACKUP_VERSION)});
+/** Compiled because validation blocks the screen, and is otherwise three times slower on Hermes. */
+const compiledBackupSchema = z.compile(backupSchema);
 
 /** Throws a `BackupError` when `json` has another format or a newer version. */
 export function validateBackupHeader(json: unknown): void {
@@ -41,7 +43,7 @@ function validateScreenshotCounts({screenshots}: BackupDocument): void {
 /** Validates the format, the version, each record and each reference. Throws a `BackupError`. */
 export function parseBackup(json: unknown): BackupDocument {
   validateBackupHeader(json);
-  const {data: backup, error} = backupSchema.safeParse(json);
+  const {data: backup, error} = compiledBackupSchema.safeParse(json);
   if (error) {
     const path = error.issues[0]?.path ?? [];
     throw new BackupError({kind: 'invalidValue', path});
