@@ -2,6 +2,7 @@ import Feather from 'lucide-react-native/icons/feather';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import Zap from 'lucide-react-native/icons/zap';
+import {memo} from 'react';
 
 import {
   TRAVEL_MODE_LABELS,
@@ -18,9 +19,11 @@ const OPTIONS = TRAVEL_MODES.map(value => ({
   icon: ICONS[value],
 }));
 
-export function TravelModeControl(props: {
+interface TravelModeControlProps {
   value: TravelMode;
   onChange: (travelMode: TravelMode) => void;
-}) {
-  return <SegmentedControl label="Travel mode" options={OPTIONS} {...props} />;
 }
+
+export const TravelModeControl = memo((props: TravelModeControlProps) => (
+  <SegmentedControl label="Travel mode" options={OPTIONS} {...props} />
+));

@@ -1,7 +1,6 @@
-import {useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {ThemeProvider} from 'styled-components/native';
 
-import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {getGuidance} from '@/domain/guidance/getGuidance';
 import type {Guidance} from '@/domain/guidance/guidance';
@@ -17,13 +16,16 @@ import {useTrip} from '../hooks/useTrip';
 import * as S from '../NavigateScreen.style';
 import {ArrivalActions} from './ArrivalActions';
 import {DirectionsPanel} from './DirectionsPanel';
-import {GuideControls, type GuideOverlay} from './GuideControls';
+import {GuideControls} from './GuideControls';
+import {GuideHeader} from './GuideHeader';
 import {IdleDimmer} from './IdleDimmer';
 import {LiveTracking} from './live/LiveTracking';
+import type {GuideOverlay} from './PositionActions';
 import {PositionCard} from './PositionCard';
 import {RouteSheet} from './RouteSheet';
 import {StatusPanel} from './StatusPanel';
-import {VoiceToggle} from './VoiceToggle';
+
+const MemoizedPositionEditorSheet = memo(PositionEditorSheet);
 
 function getThemeName(guidance: Guidance, isLowPower: boolean): GuideThemeName {
   if (guidance.kind === 'arrived') {
@@ -46,7 +48,7 @@ export function Guide({
   const paddingBottom = useBottomPadding();
   const [overlay, setOverlay] = useState<GuideOverlay | null>(null);
   const [cardCenterY, setCardCenterY] = useState(0);
-  const closeOverlay = () => setOverlay(null);
+  const closeOverlay = useCallback(() => setOverlay(null), []);
   const guidance = getGuidance(trip);
   const theme = GUIDE_THEMES[getThemeName(guidance, isLowPower)];
   const isAiming = overlay === 'aiming' && !trip.hasArrived;
@@ -56,9 +58,7 @@ export function Guide({
       <IdleDimmer
         isEnabled={isLowPower && !trip.hasArrived && overlay === null}>
         <ScreenLayout>
-          <ScreenHeader title={target.name} exitButton="close">
-            <VoiceToggle />
-          </ScreenHeader>
+          <GuideHeader title={target.name} />
           <S.Section
             onLayout={({nativeEvent: {layout}}) =>
               setCardCenterY(layout.y + layout.height / 2)
@@ -113,7 +113,7 @@ export function Guide({
                 onClose={closeOverlay}
               />
             )}
-            <PositionEditorSheet
+            <MemoizedPositionEditorSheet
               worldId={worldId}
               isVisible={overlay === 'position'}
               onClose={closeOverlay}
