@@ -75,6 +75,11 @@ const HEADER_KEYS: Record<ImportField, string[]> = {
   ],
 };
 
+export function getHeaderField(header: string): ImportField | undefined {
+  const key = getLookupKey(header);
+  return IMPORT_FIELDS.find(field => HEADER_KEYS[field].includes(key));
+}
+
 /** Maps the first header that has X as a word, such as "Nether X", and those that differ only in that word. */
 function matchQualifiedAxes(headers: string[]): ColumnMapping {
   const headerWords = headers.map(header =>

@@ -1,5 +1,6 @@
 import {assertColumnCount, assertRowCount} from '../importLimits';
 import type {Cell, ImportTable, TableRow} from '../importTable';
+import {getHeaderField, matchHeaders} from '../matchHeaders';
 import {quoteValue} from '../RowRejectedError';
 
 function isJsonObject(value: unknown): value is object {
@@ -41,6 +42,23 @@ function createCell(value: unknown): Cell {
     : formatJsonValue(value);
 }
 
+/** Moves the values of a key such as "dim" under its synonym "dimension" when no record has both. */
+function mergeSynonymColumns(headers: string[], rows: TableRow[]): void {
+  const fields = headers.map(getHeaderField);
+  const mapping = matchHeaders(headers);
+  fields.forEach((field, index) => {
+    const mappedIndex = (field && mapping[field]) ?? index;
+    const synonymRows = rows.filter(({cells}) => index in cells);
+    if (synonymRows.some(({cells}) => mappedIndex in cells)) {
+      return;
+    }
+    for (const {cells} of synonymRows) {
+      cells[mappedIndex] = cells[index] ?? '';
+      cells[index] = '';
+    }
+  });
+}
+
 /** Converts JSON objects to rows, with one column for each key, ignoring case. */
 export function tabulateRecords(
   records: unknown[],
@@ -74,5 +92,6 @@ export function tabulateRecords(
   }
 
   const rows = records.map(createRow);
+  mergeSynonymColumns(headers, rows);
   return {format, headers, rows, ignoredLineCount: 0};
 }
