@@ -4,6 +4,7 @@ import type {Dimension} from '@/models/dimension';
 
 import {isWithinRadius} from './arrival';
 import {movePlayer} from './movePlayer';
+import {type Nudge, nudgePosition} from './nudgePosition';
 import {
   announcePosition,
   reducePosition,
@@ -31,6 +32,18 @@ function announceInstruction(
     return createTransition(state);
   }
   return announcePosition(state, {pose, source: 'manual', timestamp});
+}
+
+function applyNudge(
+  state: TripState,
+  nudge: Nudge,
+  timestamp: number,
+): TripTransition {
+  if (!state.pose) {
+    return createTransition(state);
+  }
+  const pose = nudgePosition(state.pose, nudge);
+  return reducePosition(state, {pose, source: 'nudge', timestamp});
 }
 
 function crossPortal(state: TripState, timestamp: number): TripTransition {
@@ -86,6 +99,7 @@ export function reduceTrip(state: TripState, event: TripEvent): TripTransition {
     .with({type: 'position-set'}, ({pose, source}) =>
       reducePosition(state, {pose, source, timestamp}),
     )
+    .with({type: 'nudged'}, ({nudge}) => applyNudge(state, nudge, timestamp))
     .with({type: 'portal-crossed'}, () => crossPortal(state, timestamp))
     .with({type: 'route-selected'}, ({routeId}) =>
       selectRoute(state, routeId, timestamp),

@@ -5,6 +5,7 @@ import type {PortalPair} from '@/models/portalLink';
 import type {TravelMode} from '@/models/travelMode';
 import type {Edition} from '@/models/world';
 
+import type {Nudge} from './nudgePosition';
 import type {Waypoint} from './route';
 import type {RouteProgress} from './routeProgress';
 import type {Tracker} from './tracking/tracker';
@@ -44,6 +45,7 @@ export type TripAction =
   /** The screen opened. Speaks the first instruction if the stored position is recent. */
   | {type: 'opened'}
   | {type: 'position-set'; pose: PlayerPose; source: PositionSource}
+  | {type: 'nudged'; nudge: Nudge}
   | {type: 'reading-received'; reading: CoordinateReading}
   | {type: 'tick'}
   /** `dimension` is for overlay text without a dimension line. It defaults to that of the pose. */

@@ -2,7 +2,7 @@ import {useCallback, useState} from 'react';
 
 import {TravelModeControl} from '@/components/TravelModeControl';
 import type {Guidance} from '@/domain/guidance/guidance';
-import {nudgePosition} from '@/domain/guidance/nudgePosition';
+import type {Nudge} from '@/domain/guidance/nudgePosition';
 import type {TravelMode} from '@/models/travelMode';
 
 import {CrossPortalButton} from './CrossPortalButton';
@@ -19,14 +19,13 @@ interface GuideControlsProps {
   onOpenOverlay: (overlay: GuideOverlay) => void;
 }
 
-/** The callbacks are memoized so that a live reading does not re-render the buttons. */
+/** The callbacks are memoized so that a position update does not re-render the buttons. */
 export function GuideControls({
   guidance,
   travelMode,
   ...actionProps
 }: GuideControlsProps) {
   const {dispatchAction, onOpenOverlay} = actionProps;
-  const {pose} = guidance;
   const [isNudging, setIsNudging] = useState(false);
   const openNudgePad = useCallback(() => setIsNudging(true), []);
   const changeTravelMode = useCallback(
@@ -34,20 +33,14 @@ export function GuideControls({
       dispatchAction({type: 'travel-mode-changed', travelMode: selectedMode}),
     [dispatchAction],
   );
+  const closeNudgePad = useCallback(() => setIsNudging(false), []);
+  const applyNudge = useCallback(
+    (nudge: Nudge) => dispatchAction({type: 'nudged', nudge}),
+    [dispatchAction],
+  );
 
-  if (isNudging && pose) {
-    return (
-      <NudgePad
-        onNudge={nudge =>
-          dispatchAction({
-            type: 'position-set',
-            source: 'nudge',
-            pose: nudgePosition(pose, nudge),
-          })
-        }
-        onClose={() => setIsNudging(false)}
-      />
-    );
+  if (isNudging) {
+    return <NudgePad onNudge={applyNudge} onClose={closeNudgePad} />;
   }
 
   const isAtPortal = guidance.kind === 'guiding' && guidance.isAtPortal;
@@ -72,7 +65,7 @@ export function GuideControls({
         {...actionProps}
         isLive={guidance.trackingStatus !== 'off'}
         isAtPortal={isAtPortal}
-        hasPosition={pose !== null}
+        hasPosition={guidance.pose !== null}
         onOpenNudgePad={openNudgePad}
       />
     </>

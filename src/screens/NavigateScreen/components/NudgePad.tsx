@@ -3,7 +3,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import {Fragment, useState} from 'react';
+import {Fragment, memo, useState} from 'react';
 import styled from 'styled-components/native';
 
 import {AppText} from '@/components/AppText';
@@ -45,13 +45,12 @@ function NudgeKey({label, accessibilityLabel, icon, onPress}: NudgeKeyProps) {
   );
 }
 
-export function NudgePad({
-  onNudge,
-  onClose,
-}: {
+interface NudgePadProps {
   onNudge: (nudge: Nudge) => void;
   onClose: () => void;
-}) {
+}
+
+export const NudgePad = memo(({onNudge, onClose}: NudgePadProps) => {
   const [distance, setDistance] = useState<(typeof STEP_DISTANCES)[number]>(10);
   const angleDeg = TURN_DEG_BY_STEP[distance];
   return (
@@ -117,7 +116,7 @@ export function NudgePad({
       </StepRow>
     </Column>
   );
-}
+});
 
 const Key = styled(Touchable)`
   flex: 1;
