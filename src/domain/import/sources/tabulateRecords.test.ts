@@ -1,8 +1,7 @@
-import {previewImport} from '../previewImport';
+import {previewText} from '../../../../test/importHelpers';
 
 function importRecords(records) {
-  return previewImport(new TextEncoder().encode(JSON.stringify(records)))
-    .validRows;
+  return previewText(JSON.stringify(records)).validRows;
 }
 
 test('reads one field from records that use different synonyms for it', () => {
