@@ -23,7 +23,7 @@ function getPositionWarning({
   isPoseStale,
 }: ActiveGuidance): string | null {
   if (trackingStatus === 'lost') {
-    return 'Tracking lost. Aim the phone at your coordinates.';
+    return 'Tracking lost. Check the camera’s aim.';
   }
   return isPoseStale
     ? 'This position is old. Update it if you’ve moved.'
