@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 import {toastAtom} from '@/atoms/toast';
 import {parseCoordinateText} from '@/domain/scan/parseCoordinateText';
 import type {CoordinateReading} from '@/models/coordinateReading';
+import {AXES, type Axis} from '@/models/coordinates';
 import type {CoordinateTexts} from '@/models/coordinateText';
 import {useServices} from '@/services/ServicesContext';
 
@@ -14,14 +15,11 @@ import {SignedNumberInput} from './SignedNumberInput';
 import {Column, Row, Spacer} from './Stack';
 import {TextButton} from './TextButton';
 
-const AXES = ['x', 'y', 'z'] as const;
 /** The width of an input's axis label, ± key and border. */
 const INPUT_CHROME_WIDTH = 54;
 const DIGIT_WIDTH = 10.2;
 const MIN_DIGIT_COUNT = 3;
 const MULTIPLE_NUMBERS_PATTERN = /\d\D*[\s/:]\D*\d|,.+,/;
-
-type Axis = (typeof AXES)[number];
 
 interface CoordinateFieldsProps {
   value: CoordinateTexts;

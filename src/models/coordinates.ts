@@ -8,6 +8,9 @@ export const MAX_LOCATION_Y = 320;
 /** Sea level. Applied when a source has no Y. */
 export const DEFAULT_Y = 64;
 
+export const AXES = ['x', 'y', 'z'] as const;
+export type Axis = (typeof AXES)[number];
+
 export interface HorizontalPoint {
   x: number;
   z: number;

@@ -1,5 +1,6 @@
 import {getPortalPairs} from '@/domain/locations/getPortalPairs';
 import {findPlayerPosition} from '@/domain/worlds/findPlayerPosition';
+import {getWorldEdition} from '@/domain/worlds/getWorldEdition';
 import type {Database} from '@/models/database';
 import type {Location} from '@/models/location';
 
@@ -18,8 +19,7 @@ export function createStoredTrip(
   return createTrip({
     target,
     portalPairs: getPortalPairs(database, target.worldId),
-    edition:
-      worlds.find(world => world.id === target.worldId)?.edition ?? 'java',
+    edition: getWorldEdition(worlds, target.worldId),
     arrivalRadius: settings.arrivalRadius,
     travelMode: resumedTrip?.travelMode ?? settings.travelMode,
     selectedRouteId: resumedTrip?.selectedRouteId ?? null,

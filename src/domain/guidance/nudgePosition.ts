@@ -1,5 +1,6 @@
 import {match} from 'ts-pattern';
 
+import type {Axis} from '@/models/coordinates';
 import type {PlayerPose} from '@/models/playerPosition';
 
 import {normalizeDegrees, projectPoint} from './angles';
@@ -9,7 +10,7 @@ import {clampToWorldBorder} from './worldBorder';
 /** A negative `distance` moves back or down the axis. A negative `angleDeg` turns left. */
 export type Nudge =
   | {kind: 'forward'; distance: number}
-  | {kind: 'axis'; axis: 'x' | 'y' | 'z'; distance: number}
+  | {kind: 'axis'; axis: Axis; distance: number}
   | {kind: 'turn'; angleDeg: number};
 
 /** An unknown facing counts as north, which is then the top of the dial. */

@@ -1,9 +1,8 @@
+import type {Axis} from '@/models/coordinates';
+
 import type {ColumnMapping} from './columnMapping';
 import {type Cell, getCell, getCellText} from './importTable';
 import {splitCoordinates} from './values/splitCoordinates';
-
-export const AXES = ['x', 'y', 'z'] as const;
-export type Axis = (typeof AXES)[number];
 
 /** Returns null when the `coordinates` cell does not hold two or three values. */
 export function getAxisCells(

@@ -1,5 +1,7 @@
+import {AXES} from '@/models/coordinates';
+
 import type {ColumnMapping} from './columnMapping';
-import {AXES, getAxisCells} from './getAxisCells';
+import {getAxisCells} from './getAxisCells';
 import type {ImportTable} from './importTable';
 import {
   type DecimalMark,

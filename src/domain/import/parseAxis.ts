@@ -1,6 +1,6 @@
 import {formatCoordinate} from '@/domain/format/numbers';
+import type {Axis} from '@/models/coordinates';
 
-import type {Axis} from './getAxisCells';
 import {type Cell, getCellText} from './importTable';
 import {rejectValue} from './RowRejectedError';
 import {

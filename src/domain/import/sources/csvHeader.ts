@@ -1,6 +1,6 @@
 import {XZY_HEADING_PATTERN} from '@/domain/scan/text/commonPatterns';
+import {AXES} from '@/models/coordinates';
 
-import {AXES} from '../getAxisCells';
 import {matchHeaders} from '../matchHeaders';
 import {type CsvRow, hasContent, isDataRow} from './csvRow';
 import {isMissingValue} from '../values/isMissingValue';

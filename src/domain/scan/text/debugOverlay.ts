@@ -1,3 +1,5 @@
+import {AXES} from '@/models/coordinates';
+
 import {
   convertMatchToPosition,
   isValueInBlock,
@@ -25,7 +27,7 @@ function isPositionInBlock(
   position: ParsedPosition,
   block: ParsedPosition,
 ): boolean {
-  return (['x', 'y', 'z'] as const).every(axis =>
+  return AXES.every(axis =>
     isValueInBlock(position[axis] ?? NaN, block[axis] ?? NaN),
   );
 }

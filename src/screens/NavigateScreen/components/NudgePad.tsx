@@ -14,9 +14,9 @@ import {Column, Row} from '@/components/Stack';
 import {TextButton} from '@/components/TextButton';
 import {Touchable} from '@/components/Touchable';
 import type {Nudge} from '@/domain/guidance/nudgePosition';
+import {AXES} from '@/models/coordinates';
 import {MIN_TOUCH_SIZE, RADII} from '@/theme/metrics';
 
-const AXES = ['x', 'y', 'z'] as const;
 const STEP_DISTANCES = [1, 10, 100] as const;
 const STEP_OPTIONS = STEP_DISTANCES.map(value => ({
   value,

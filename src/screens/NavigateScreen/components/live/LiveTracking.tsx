@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -12,6 +11,7 @@ import {Spacer} from '@/components/Stack';
 import type {TripState} from '@/domain/guidance/trip';
 import {useCaptureRecognition} from '@/hooks/useCaptureRecognition';
 import {useIsCameraActive} from '@/hooks/useIsCameraActive';
+import {useStepBack} from '@/hooks/useStepBack';
 import {useWakeLock} from '@/hooks/useWakeLock';
 import type {CoordinateReading} from '@/models/coordinateReading';
 import type {Dimension} from '@/models/dimension';
@@ -57,8 +57,7 @@ export function LiveTracking({
     onFailure: handleFailure,
   });
   useWakeLock(isActive && trip.tracker !== null);
-  // Close and the system's back action leave the aiming step, not the guide.
-  usePreventRemove(isAiming, onCloseAiming);
+  useStepBack(isAiming, onCloseAiming);
 
   function handleResult(reading: CoordinateReading | null, capturedAt: number) {
     setResult(reading);
